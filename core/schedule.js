@@ -1,7 +1,8 @@
 // An entry is { weekdays, start, end, tz }: Sunday is 0, the start is included and the end is not.
 // Its times are wall-clock times, so minutes that daylight saving skips never play and minutes
 // that it repeats play twice. Instants are milliseconds since the epoch.
-import { DAY, MINUTE, firstShift, offsetAt, wallClockAt } from "./scheduleZones.js";
+import { DAY, MINUTE } from "./clock.js";
+import { firstShift, offsetAt, wallClockAt } from "./scheduleZones.js";
 
 export const MINUTES_PER_DAY = 24 * 60;
 

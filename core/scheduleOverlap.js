@@ -1,5 +1,5 @@
+import { DAY } from "./clock.js";
 import { minutesOf, occurrences } from "./schedule.js";
-import { DAY } from "./scheduleZones.js";
 
 const YEAR = 366 * DAY;
 

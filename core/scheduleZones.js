@@ -1,5 +1,5 @@
-export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
+import { DAY, MINUTE } from "./clock.js";
+
 const WEEK = 7 * DAY;
 
 const zones = new Map();
