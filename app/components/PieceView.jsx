@@ -1,0 +1,36 @@
+import { useId, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Image } from "expo-image";
+import { knowsPiece } from "../../core/pieces/catalogue.js";
+import { fitInView, frameFor } from "../../core/pieces/frame.js";
+import LivePiece from "./pieces/LivePiece";
+import StillPiece from "./pieces/StillPiece";
+import styles from "./PieceView.styles";
+
+/** A real-time work, composed for the size that `style` gives it. */
+export default function PieceView({ artwork, inputs, animated, paused, fit = "cover", style }) {
+  const [view, setView] = useState(null);
+  const prefix = `piece${useId().replace(/\W/g, "")}`;
+  const pieceId = artwork.mediaKey;
+  const known = knowsPiece(pieceId);
+  const size = view && fitInView(view, fit);
+  const Piece = animated ? LivePiece : StillPiece;
+
+  function measure({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    if (width > 0 && height > 0) setView({ width, height });
+  }
+
+  return (
+    <View style={[styles.view, style]} onLayout={measure} testID={`piece-${pieceId}`}>
+      {!known && (
+        <Image source={artwork.thumbUrl} contentFit={fit} style={StyleSheet.absoluteFill} />
+      )}
+      {known && view && (
+        <View style={[styles.picture, size]} aria-hidden>
+          <Piece frame={frameFor(view)} {...{ pieceId, inputs, size, prefix, paused }} />
+        </View>
+      )}
+    </View>
+  );
+}

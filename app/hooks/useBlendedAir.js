@@ -1,0 +1,5 @@
+import { airOf } from "../../core/pieces/air.js";
+
+export function useBlendedAir(weather) {
+  return airOf(weather);
+}
