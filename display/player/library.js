@@ -1,0 +1,140 @@
+import { MINUTE, SECOND } from "../../core/clock.js";
+
+const FIRST_RETRY_MS = 5 * SECOND;
+const AUDIT_EVERY_MS = 10 * MINUTE;
+
+const isVideo = (artwork) => artwork.type === "video";
+const bytesOf = (files) => files.reduce((sum, file) => sum + file.bytes, 0);
+
+/**
+ * Keeps the works that the wall needs in `files`, which names each by its SHA-256 and takes only
+ * what matches it. One download runs at a time, the soonest needed first.
+ */
+export async function openLibrary({ files, api, clock }) {
+  let held = new Map();
+  let wanted = [];
+  let download = null;
+  let work = Promise.resolve();
+  let cancelTimer = () => {};
+  let retryMs = FIRST_RETRY_MS;
+  let stopped = false;
+  const failed = new Set();
+  const tooLarge = new Set();
+  const verified = new Set();
+
+  const holds = (artwork) => !isVideo(artwork) || held.has(artwork.sha256);
+  const inTurn = (task) => (work = work.then(task).catch(console.warn));
+
+  async function drop(sha256) {
+    held.delete(sha256);
+    await files.remove(sha256);
+  }
+
+  async function audit() {
+    const found = await files.list();
+    held = new Map(found.map((file) => [file.sha256, file]));
+    verified.clear();
+    const cutShort = found.filter((file) => file.blob.size !== file.bytes);
+    await Promise.all(cutShort.map((file) => drop(file.sha256)));
+  }
+
+  /** Drops what is no longer needed, oldest first, then what is needed later than `artwork`. */
+  async function makeRoom(artwork, bytes) {
+    const order = wanted.map(({ sha256 }) => sha256);
+    const needed = new Set(order);
+    const unneeded = [...held.values()].filter((file) => !needed.has(file.sha256));
+    const neededLater = order.slice(order.lastIndexOf(artwork.sha256) + 1).reverse();
+    const all = [...unneeded, ...neededLater.flatMap((sha256) => held.get(sha256) ?? [])];
+    let freed = 0;
+    for (const file of bytesOf(all) >= bytes ? all : unneeded) {
+      if (freed >= bytes) break;
+      await drop(file.sha256);
+      freed += file.bytes;
+    }
+    return freed > 0;
+  }
+
+  async function store(artwork) {
+    const { id, sha256, bytes } = artwork;
+    const cancel = new AbortController();
+    download = { artworkId: id, share: 0, cancel };
+    const onProgress = (received) => (download.share = Math.floor((100 * received) / bytes) / 100);
+    try {
+      const { url } = await api.mediaLink(id);
+      await makeRoom(artwork, bytes - (await files.freeBytes()));
+      held.set(sha256, await files.save({ url, sha256, bytes }, onProgress, cancel.signal));
+      retryMs = FIRST_RETRY_MS;
+    } catch (error) {
+      // Browsers blur their figure for free space, so a refused write has the last word.
+      if (error.name !== "QuotaExceededError") failed.add(sha256);
+      else if (!(await makeRoom(artwork, bytes))) tooLarge.add(sha256);
+    } finally {
+      download = null;
+    }
+  }
+
+  const isMissing = (artwork) =>
+    !holds(artwork) && !failed.has(artwork.sha256) && !tooLarge.has(artwork.sha256);
+
+  async function fill() {
+    failed.clear();
+    while (!stopped && wanted.some(isMissing)) await store(wanted.find(isMissing));
+    cancelTimer();
+    if (stopped) return;
+    cancelTimer = clock.after(failed.size > 0 ? retryMs : AUDIT_EVERY_MS, recheck);
+    if (failed.size > 0) retryMs = Math.min(2 * retryMs, AUDIT_EVERY_MS);
+  }
+
+  function recheck() {
+    inTurn(audit);
+    return inTurn(fill);
+  }
+
+  await inTurn(audit);
+
+  return {
+    holds,
+    recheck,
+    fileOf: (artwork) => held.get(artwork.sha256)?.blob,
+
+    want(artworks) {
+      const ids = new Set(artworks.map(({ id }) => id));
+      if (wanted.some(({ id }) => !ids.has(id))) tooLarge.clear();
+      if (download && !ids.has(download.artworkId)) download.cancel.abort();
+      wanted = artworks;
+      return inTurn(fill);
+    },
+
+    /** For a file that would not play. The fault may be the decoder's, so its bytes decide. */
+    async verify({ sha256 }) {
+      if (!held.has(sha256) || verified.has(sha256)) return;
+      verified.add(sha256);
+      if (await files.isIntact(sha256)) return;
+      await drop(sha256);
+      await inTurn(fill);
+    },
+
+    clear() {
+      wanted = [];
+      download?.cancel.abort();
+      return inTurn(() => Promise.all([...held.keys()].map(drop)));
+    },
+
+    report: () => ({
+      artworkIds: wanted
+        .filter(holds)
+        .map(({ id }) => id)
+        .sort(),
+      current: download && { artworkId: download.artworkId, share: download.share },
+      full: tooLarge.size > 0,
+      usedBytes: bytesOf([...held.values()]),
+    }),
+
+    stop() {
+      stopped = true;
+      cancelTimer();
+      download?.cancel.abort();
+      return work;
+    },
+  };
+}

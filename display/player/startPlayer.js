@@ -1,0 +1,137 @@
+import { SECOND } from "../../core/clock.js";
+import { REPORT_EVERY_MS } from "../../core/plays.js";
+import { BLANK_STATE } from "../../core/programme.js";
+import { createApi } from "./api.js";
+import { createDirector } from "./director.js";
+import { openLibrary } from "./library.js";
+import { openLink } from "./link.js";
+import { openMemory } from "./memory.js";
+import { createMonitor } from "./monitor.js";
+import { createPlayTotals } from "./playTotals.js";
+import { createServerTime } from "./serverTime.js";
+import { createSources } from "./sources.js";
+import { createStatusReporter } from "./statusReporter.js";
+import { storingOrder } from "./storingOrder.js";
+import { createWeather } from "./weather.js";
+
+const TICK_MS = 250;
+const SAVE_EVERY_MS = 5 * SECOND;
+// How long a start waits for the server's word before it goes by what is stored.
+const FIRST_CONTACT_MS = 2 * SECOND;
+
+/**
+ * All that a screen does, with no page: the parts that draw (`stage`) and keep things (`store`,
+ * and `files` where works can be stored) are handed in. `host` is Oriel OS, if it runs there.
+ */
+export async function startPlayer(parts) {
+  const { serverUrl, clock, store, files, stage, host, onView } = parts;
+  const memory = await openMemory(store);
+  if (!memory.get("identity") && host?.identity) await memory.set("identity", host.identity);
+
+  const time = createServerTime(clock, memory.get("time"));
+  const api = createApi({ serverUrl, clock, memory });
+  const library = files ? await openLibrary({ files, api, clock }) : null;
+  const weather = createWeather({ api, memory, time });
+  const plays = createPlayTotals({ api, memory, time });
+  const sources = createSources({ api, library, time });
+  const direct = createDirector({ time, library, sources, weather });
+  const check = createMonitor({ stage, clock, onPlayed: plays.add });
+  const reporter = createStatusReporter({ send: (message) => link.send(message), clock, library });
+
+  let state = { ...BLANK_STATE, ...memory.get("state") };
+  let unreachableSince = 0;
+  let showing = false;
+  let cancelTick = clock.after(FIRST_CONTACT_MS, tick);
+
+  function tick() {
+    const connected = unreachableSince === null;
+    const due = direct(state, { unreachableSince });
+    cancelTick();
+    cancelTick = clock.after(Math.min(TICK_MS, due.changesInMs), tick);
+    stage.show(due);
+    onView?.({ state, connected, hasWeather: weather.at(state.place) !== null });
+
+    const health = check(due.cue);
+    showing = health.showing;
+    if (!connected) return;
+    reporter.update(health);
+    weather.refresh(state);
+  }
+
+  function adopt(next) {
+    if (next.playerId !== state.playerId) {
+      plays.reset();
+      memory.set("weather", null);
+      // Works without a remembered state may be this very Player's, after a loss of its records.
+      if (state.playerId || !next.playerId) library?.clear();
+    }
+    state = { ...BLANK_STATE, ...next };
+    tick();
+    memory.set("state", state);
+    library?.want(storingOrder(state, time.now()));
+  }
+
+  function receiveState(next) {
+    const [isFirst, isBack] = [unreachableSince === 0, unreachableSince > 0];
+    if (isBack) reporter.startOver();
+    unreachableSince = null;
+    adopt(next);
+    save();
+    if (isFirst) plays.report();
+    if (isBack) library?.recheck();
+  }
+
+  async function obey({ id, kind, payload, state: next }) {
+    const ack = (result) => link.send({ type: "ack", id, ...result });
+    if (kind === "applyUpdate") {
+      ack(host ? await host.applyUpdate(payload) : { ok: false, error: "capability_missing" });
+    } else {
+      adopt(next);
+      ack({ ok: true });
+    }
+  }
+
+  function save() {
+    return Promise.all([memory.set("time", time.snapshot()), plays.save()]);
+  }
+
+  const link = openLink({
+    ...parts,
+    device: { ...parts.device, ...host?.device },
+    time,
+    memory,
+    api,
+    isHidden: () => stage.probe().hidden,
+    on: {
+      state: receiveState,
+      command: obey,
+      beat() {
+        reporter.repeat();
+        tick();
+      },
+      lost() {
+        unreachableSince ??= time.now();
+        tick();
+      },
+      forgotten() {
+        memory.set("identity", null);
+        adopt(BLANK_STATE);
+      },
+    },
+  });
+
+  const cancelSaving = clock.every(SAVE_EVERY_MS, save);
+  const cancelReporting = clock.every(REPORT_EVERY_MS, () => {
+    if (unreachableSince === null) plays.report();
+  });
+  host?.attach(() => ({ identity: memory.get("identity"), showing, admin: state.admin }));
+
+  return {
+    save,
+    async stop() {
+      link.close();
+      [cancelTick, cancelSaving, cancelReporting].forEach((cancel) => cancel());
+      await Promise.all([save(), library?.stop()]);
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { nextScheduleChange, programmeAt } from "../../core/programme.js";
+
+/** Every work that the wall should hold, the soonest needed first. */
+export function storingOrder(state, now) {
+  const idsIn = (playlistId) => state.playlists[playlistId]?.artworkIds ?? [];
+  const { artwork, playlistId, index } = programmeAt(state, now);
+  const ids = new Set([
+    // The exhibition is what the wall falls back on, so nothing may push it out.
+    ...idsIn(state.admin?.offlinePlaylistId),
+    ...(artwork ? [artwork.id] : []),
+    ...idsIn(playlistId).slice(index),
+    ...idsIn(playlistId),
+    ...idsIn(nextScheduleChange(state, now)?.entry?.playlistId),
+    ...state.schedules.flatMap((entry) => idsIn(entry.playlistId)),
+    ...Object.keys(state.artworks),
+  ]);
+  return [...ids].map((id) => state.artworks[id]);
+}

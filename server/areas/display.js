@@ -1,0 +1,5 @@
+import { displayPage } from "../display/displayPage.js";
+
+export function addDisplay({ app, settings }) {
+  app.use("/display", displayPage(settings));
+}
