@@ -1,0 +1,70 @@
+import { SECOND } from "../core/clock.js";
+import { watchBrowser } from "./watchdog.js";
+
+// Time for the old page to send its ack before it is closed.
+const HANDOVER_MS = SECOND;
+export const TRIAL_MS = 3 * SECOND;
+
+/**
+ * Runs one watched browser at a time. Its pictures and faults go to `recovery`, except while
+ * a new release is on trial: then they decide whether that release is kept.
+ */
+export function createKiosk({ open, shelf, recovery, onReading, clock, log }) {
+  let running = null;
+  let trial = null;
+  let stopped = false;
+
+  function show(release) {
+    if (stopped) return;
+    const closing = running?.watch.stop();
+    const watch = watchBrowser({
+      // Two browsers cannot share a profile.
+      open: () => Promise.resolve(closing).then(() => open(release)),
+      clock,
+      log,
+      onReading,
+      onPicture: (shownMs) => judgeOf(release).onPicture(shownMs),
+      onFault: (kind, lastedMs) => judgeOf(release).onFault(kind, lastedMs),
+    });
+    running = { release, watch };
+  }
+
+  const judgeOf = (release) => (trial?.release === release ? trial : recovery);
+
+  return {
+    restart: () => show(shelf.current()),
+
+    tryOut(release) {
+      return new Promise((resolve, reject) => {
+        const cancelHandover = clock.after(HANDOVER_MS, () => {
+          recovery.standDown();
+          show(release);
+        });
+        trial = {
+          release,
+          onPicture: (shownMs) => shownMs >= TRIAL_MS && resolve(true),
+          onFault: () => resolve(false),
+          abandon() {
+            cancelHandover();
+            reject(new Error("the supervisor is stopping"));
+          },
+        };
+      });
+    },
+
+    /** Goes back to the installed release unless the one on trial has been kept. */
+    endTrial() {
+      trial = null;
+      if (running.release.version !== shelf.current().version) show(shelf.current());
+    },
+
+    isStopped: () => stopped,
+
+    async stop() {
+      stopped = true;
+      trial?.abandon();
+      recovery.standDown();
+      await running?.watch.stop();
+    },
+  };
+}

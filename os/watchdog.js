@@ -1,0 +1,81 @@
+import { SECOND } from "../core/clock.js";
+
+export const PROBE_EVERY_MS = SECOND;
+export const START_GRACE_MS = 45 * SECOND;
+// The display takes 10 s to call a picture stalled; this much more still has art back within 30.
+export const PATIENCE_MS = 8 * SECOND;
+
+/**
+ * Opens one browser and watches it until `stop()`. `open()` gives `{ probe, ended, close }`.
+ * `onPicture(ms)` says for how long a picture has shown without a break.
+ * `onFault(kind, ms)` says what is wrong and for how long, once until the picture is back.
+ */
+export function watchBrowser({ open, clock, log, onReading, onPicture, onFault }) {
+  let browser = null;
+  let probing = false;
+  let watching = true;
+  let faulted = false;
+  let showingSince = null;
+  let lastAnswer = clock.elapsed();
+  let lastPicture = clock.elapsed();
+  let patience = START_GRACE_MS;
+
+  function fault(kind) {
+    if (!watching || faulted) return;
+    faulted = true;
+    showingSince = null;
+    onFault(kind, clock.elapsed() - lastPicture);
+  }
+
+  function hear(reading) {
+    lastAnswer = clock.elapsed();
+    if (reading) onReading(reading);
+    if (!reading?.showing) {
+      showingSince = null;
+      return;
+    }
+    faulted = false;
+    patience = PATIENCE_MS;
+    lastPicture = lastAnswer;
+    showingSince ??= lastAnswer;
+    onPicture(lastAnswer - showingSince);
+  }
+
+  async function probe() {
+    probing = true;
+    // A page that throws has answered all the same: it runs, and shows nothing.
+    const reading = await browser.probe().catch(() => null);
+    probing = false;
+    if (watching && browser) hear(reading);
+  }
+
+  const cancelChecks = clock.every(PROBE_EVERY_MS, () => {
+    const now = clock.elapsed();
+    const silent = now - lastAnswer >= PATIENCE_MS / 2;
+    if (now - lastPicture >= patience) fault(silent ? "frozen" : "stalled");
+    if (browser && !probing) probe();
+  });
+
+  const opening = open().then(
+    (opened) => {
+      browser = opened;
+      opened.ended.then(() => {
+        browser = null;
+        fault("crashed");
+      });
+      return opened;
+    },
+    (err) => {
+      log.error({ err }, "could not start the browser");
+      fault("crashed");
+    },
+  );
+
+  return {
+    async stop() {
+      watching = false;
+      cancelChecks();
+      await (await opening)?.close({ force: faulted });
+    },
+  };
+}
