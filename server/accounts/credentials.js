@@ -1,0 +1,42 @@
+import { MINUTE } from "../../core/clock.js";
+import { ApiError } from "../errors/index.js";
+import { clientAddress } from "../http/clientAddress.js";
+import { createRateLimit } from "../limits/rateLimit.js";
+import { verifyPassword } from "./passwords.js";
+import { findAccount, findCredentials } from "./queries.js";
+
+const windowMs = 15 * MINUTE;
+export const GUESSES_PER_EMAIL = { name: "sign-in by email", max: 10, windowMs };
+export const GUESSES_PER_ADDRESS = { name: "sign-in by address", max: 100, windowMs };
+export const GUESSES_IN_SESSION = { name: "password in session", max: 10, windowMs };
+
+/**
+ * The account with this email and password, or `invalid_credentials`. A guess is counted before
+ * it is checked, so that parallel guesses cannot outrun the limit.
+ */
+export async function checkCredentials(services, { email, password }, request) {
+  const byAddress = createRateLimit(services, GUESSES_PER_ADDRESS);
+  const byEmail = createRateLimit(services, GUESSES_PER_EMAIL);
+  const address = clientAddress(request);
+  await byAddress.take(address);
+  await byEmail.take(email);
+
+  const credentials = await findCredentials(services.db, email);
+  if (!(await verifyPassword(credentials?.passwordHash, password))) {
+    throw new ApiError("invalid_credentials");
+  }
+  await Promise.all([byAddress.giveBack(address), byEmail.clear(email)]);
+  return findAccount(services.db, credentials.id);
+}
+
+/** Passes if this is the signed-in account's password, or refuses with `wrong_password`. */
+export async function confirmPassword(services, account, password) {
+  const guesses = createRateLimit(services, GUESSES_IN_SESSION);
+  await guesses.take(account.id);
+
+  const credentials = await findCredentials(services.db, account.email);
+  if (!(await verifyPassword(credentials?.passwordHash, password))) {
+    throw new ApiError("wrong_password");
+  }
+  await guesses.clear(account.id);
+}

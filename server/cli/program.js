@@ -1,0 +1,38 @@
+import { readdir } from "node:fs/promises";
+import { join } from "node:path";
+import { Command } from "commander";
+
+async function loadCommands() {
+  const files = await readdir(join(import.meta.dirname, "commands"));
+  const modules = files
+    .filter((file) => file.endsWith(".js") && !file.endsWith(".test.js"))
+    .map((file) => import(`./commands/${file}`));
+  return (await Promise.all(modules)).map((module) => module.command);
+}
+
+/**
+ * Runs one of the operator's commands and returns what it prints. Each file in commands/ exports
+ * `command = { name, description, define(commander), run(services, { args, options }) }`, and
+ * `run` returns `{ json, text, notice? }`. Services are opened only once the arguments are good.
+ */
+export async function runCommand(argv, openServices) {
+  const program = new Command("npm run -s admin --")
+    .description("Oriel's operator commands. They take the same settings as the server.")
+    .configureOutput({ outputError: () => {} })
+    .exitOverride();
+
+  let printed;
+  for (const { name, description, define, run } of await loadCommands()) {
+    const command = program.command(name).description(description);
+    define?.(command);
+    command.option("--json", "print the result as JSON").action(async () => {
+      const options = command.opts();
+      const result = await run(await openServices(), { args: command.processedArgs, options });
+      const output = options.json ? JSON.stringify(result.json, null, 2) : result.text;
+      printed = { ...result, output };
+    });
+  }
+
+  await program.parseAsync(argv, { from: "user" });
+  return printed;
+}
