@@ -4,6 +4,7 @@ import { connect } from "./db/connect.js";
 import { migrate } from "./db/migrate.js";
 import { createSmtpMailer } from "./mail/smtp.js";
 import { createMediaStore } from "./media/store.js";
+import { createWeatherSource } from "./weather/source.js";
 
 /** Migrates the database and builds the real parts that the server and the commands are handed. */
 export async function openServices(settings, log) {
@@ -19,6 +20,6 @@ export async function openServices(settings, log) {
     db: connect(settings.databaseUrl, { log }),
     mailer: createSmtpMailer(settings),
     media: createMediaStore(settings),
-    weather: null,
+    weather: settings.weatherUrl && createWeatherSource(settings),
   };
 }

@@ -1,5 +1,33 @@
+import { z } from "zod";
 import { isLicensed } from "../../core/access.js";
 import { SECOND } from "../../core/clock.js";
+
+export const artworkType = z.enum(["video", "realtime"]);
+
+export const artworkRecord = z
+  .object({
+    id: z.uuid(),
+    title: z.string(),
+    artistId: z.uuid(),
+    artistName: z.string(),
+    description: z.string(),
+    sourceLang: z.string(),
+    type: artworkType,
+    durationSec: z.int().nullable(),
+    durationMs: z.int().nullable(),
+    width: z.int().nullable(),
+    height: z.int().nullable(),
+    hasAudio: z.boolean(),
+    thumbUrl: z.url(),
+    posterUrl: z.url(),
+    placeholder: z.string().nullable().describe("A BlurHash"),
+    mediaKey: z.string().describe("For a real-time work, the id of the piece that draws it"),
+    inputs: z.array(z.enum(["time", "weather"])),
+    accessTier: z.string(),
+    licensed: z.boolean(),
+    downloadBytes: z.int(),
+  })
+  .meta({ id: "Artwork" });
 
 export const isOwnWork = (account, work) =>
   account.access.artist && account.artistId === work.artistId;

@@ -12,7 +12,12 @@ export const WORK_COLUMNS = `
   a.width, a.height, a.has_audio, a.placeholder, a.files`;
 export const WORKS = "artworks a JOIN artists r ON r.id = a.artist_id";
 
-export const searchTextOf = (title, artistName) => foldText(`${title} ${artistName}`);
+// Spaces are optional in these scripts: 비단물결 should find 비단 물결.
+const EAST_ASIAN = String.raw`[\p{scx=Hangul}\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}]`;
+const OPTIONAL_SPACE = new RegExp(`(?<=${EAST_ASIAN}) (?=${EAST_ASIAN})`, "gu");
+
+export const searchTextOf = (...names) =>
+  names.map((name) => foldText(name).replace(OPTIONAL_SPACE, "")).join(" ");
 
 /** A work at any review status, or null. */
 export const findWork = (db, id) =>
@@ -20,6 +25,12 @@ export const findWork = (db, id) =>
 
 export const findWorks = (db, ids) =>
   db.rows(`SELECT ${WORK_COLUMNS} FROM ${WORKS} WHERE a.id = ANY($1)`, [ids]);
+
+/** Only what the access rules read of each work. */
+export const findWorkStandings = (db, ids) =>
+  db.rows("SELECT id, artist_id, review_status, access_tier FROM artworks WHERE id = ANY($1)", [
+    ids,
+  ]);
 
 export const listAllWorks = (db) =>
   db.rows(`SELECT ${WORK_COLUMNS} FROM ${WORKS} ORDER BY a.ordinal DESC`);

@@ -13,7 +13,7 @@ async function loadCommands() {
 /**
  * Runs one of the operator's commands and returns what it prints. Each file in commands/ exports
  * `command = { name, description, define(commander), run(services, { args, options }) }`, and
- * `run` returns `{ json, text, notice? }`. Services are opened only once the arguments are good.
+ * `run` returns `{ json, text, notice? }`. A `standalone` command needs no settings or database.
  */
 export async function runCommand(argv, openServices) {
   const program = new Command("npm run -s admin --")
@@ -22,12 +22,13 @@ export async function runCommand(argv, openServices) {
     .exitOverride();
 
   let printed;
-  for (const { name, description, define, run } of await loadCommands()) {
+  for (const { name, description, define, run, standalone } of await loadCommands()) {
     const command = program.command(name).description(description);
     define?.(command);
     command.option("--json", "print the result as JSON").action(async () => {
       const options = command.opts();
-      const result = await run(await openServices(), { args: command.processedArgs, options });
+      const services = standalone ? null : await openServices();
+      const result = await run(services, { args: command.processedArgs, options });
       const output = options.json ? JSON.stringify(result.json, null, 2) : result.text;
       printed = { ...result, output };
     });

@@ -20,7 +20,7 @@ CREATE TABLE artworks (
   height integer,
   has_audio boolean NOT NULL DEFAULT false,
   placeholder text,
-  -- {wall, phone, preview}, each {name, bytes, sha256, md5}. Null for a real-time piece.
+  -- {wall, phone, preview}, each {name, bytes, sha256, blockHash}. Null for a real-time piece.
   files jsonb,
   -- Title and artist without case or accents.
   search_text text NOT NULL,
@@ -29,3 +29,15 @@ CREATE TABLE artworks (
 CREATE INDEX ON artworks (artist_id, ordinal);
 CREATE INDEX artworks_live ON artworks (ordinal) WHERE review_status = 'live';
 CREATE INDEX artworks_live_by_type ON artworks (type, ordinal) WHERE review_status = 'live';
+
+-- Every ending of every word, cut to six characters. A prefix search over endings finds any part
+-- of a word, of any length and in any script, whatever the database's locale.
+CREATE FUNCTION word_endings(words text) RETURNS tsvector
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 10000
+  RETURN array_to_tsvector(ARRAY(
+    SELECT substr(word, start, 6)
+    FROM string_to_table(words, ' ') AS word, generate_series(1, length(word)) AS start
+  ));
+
+CREATE INDEX artworks_search ON artworks USING gin (word_endings(search_text))
+  WITH (fastupdate = off);
