@@ -1,1 +1,3 @@
-export const ARTIST_ERRORS = {};
+export const ARTIST_ERRORS = {
+  counter_taken: [409, "This counter id belongs to another account. Start a new counter."],
+};

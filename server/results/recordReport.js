@@ -1,0 +1,45 @@
+import { utcDay } from "../../core/plays.js";
+import { ApiError } from "../errors/index.js";
+import { BOOKS_LOCK, lastClosedPeriod } from "../settlements/closingQueries.js";
+import { creditFor, raisedTotals } from "./mergeTotals.js";
+import {
+  addCredit,
+  countableWorkIds,
+  findReporter,
+  holdsCounter,
+  storeTotals,
+  totalsAround,
+} from "./reportQueries.js";
+
+const distinct = (totals, field) => [...new Set(totals.map((total) => total[field]))];
+
+async function believable(db, reporter, totals, now) {
+  const works = await countableWorkIds(db, reporter, distinct(totals, "artworkId"));
+  const [firstDay, today] = [utcDay(reporter.createdAt), utcDay(now)];
+  return totals.filter(
+    ({ artworkId, day }) => works.has(artworkId) && day >= firstDay && day <= today,
+  );
+}
+
+/** Counts the running totals of a screen or, without `playerId`, of one of the account's phones. */
+export async function recordReport(db, { accountId, playerId, counterId, totals }, now) {
+  const reporter = await findReporter(db, { accountId, playerId });
+  if (!reporter) throw new ApiError("unauthorized");
+  const source = { counterId, reporterId: reporter.id, onWall: reporter.onWall };
+  const reported = (await believable(db, reporter, totals, now)).map((t) => ({ ...t, ...source }));
+
+  await db.transaction(async (tx) => {
+    // An account's reports take turns, and all of them wait while a month is being closed.
+    await tx.run(
+      "SELECT pg_advisory_xact_lock(hashtext($1)), pg_advisory_xact_lock_shared(hashtext($2))",
+      [`plays of ${accountId}`, BOOKS_LOCK],
+    );
+    if (!(await holdsCounter(tx, accountId, counterId))) throw new ApiError("counter_taken");
+
+    const stored = await totalsAround(tx, { ...source, days: distinct(reported, "day") });
+    const raised = raisedTotals(stored, reported);
+    if (raised.length === 0) return;
+    await storeTotals(tx, raised);
+    await addCredit(tx, accountId, creditFor(stored, raised, await lastClosedPeriod(tx)));
+  });
+}

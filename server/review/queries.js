@@ -1,0 +1,23 @@
+import { announceChange } from "../changes.js";
+
+/** Holds the work until the transaction ends, so that two decisions on it take turns. */
+export const lockReview = (tx, id) =>
+  tx.row(
+    `SELECT review_status, withdrawn_by_artist, first_live_at FROM artworks WHERE id = $1
+     FOR NO KEY UPDATE`,
+    [id],
+  );
+
+export async function storeReview(tx, id, { status, reason = null, byArtist = false }, now) {
+  await tx.run(
+    `UPDATE artworks SET review_status = $2, review_reason = $3, withdrawn_by_artist = $4,
+       first_live_at = coalesce(first_live_at, CASE WHEN $2 = 'live' THEN $5::timestamptz END),
+       resubmitted_at = CASE WHEN $2 = 'pending' THEN $5 ELSE resubmitted_at END
+     WHERE id = $1`,
+    [id, status, reason, byArtist, new Date(now)],
+  );
+  await announceChange(tx, { artworkId: id });
+}
+
+export const listFirst = (tx, id) =>
+  tx.run("UPDATE artworks SET ordinal = DEFAULT WHERE id = $1", [id]);
