@@ -23,11 +23,13 @@ function wander(position, seed) {
   return sum / 6;
 }
 
+/** Each wave is `[reach, seconds, seed]`. Waves that name one seed move together. */
 function sway(waves, seconds, seed) {
   "worklet";
   let sum = 0;
   for (let index = 0; waves && index < waves.length; index += 1) {
-    sum += waves[index][0] * wander(seconds / waves[index][1], seed + index * 101);
+    const wave = waves[index];
+    sum += wave[0] * wander(seconds / wave[1], wave[2] ?? seed + index * 101);
   }
   return sum;
 }
@@ -43,7 +45,7 @@ export function poseAt(motion, seconds) {
   const pose = {
     x: sway(motion.x, time, seed + 1),
     y: sway(motion.y, time, seed + 2),
-    turn: sway(motion.turn, time, seed + 3),
+    turn: (motion.lean ?? 0) + sway(motion.turn, time, seed + 3),
     scale: 1,
     opacity: 1,
   };

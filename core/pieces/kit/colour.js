@@ -52,3 +52,15 @@ export function byLight({ sun, evening }, { night, twilight, dawn, dusk, day }) 
     sun.altitude,
   );
 }
+
+/**
+ * Glazes a fair-weather palette with each condition's daytime palette. Those darken toward `night`
+ * as the day ends, and a low sun shows through them.
+ */
+export function byWeather(moment, fair, night, palettes) {
+  const coats = Object.entries(palettes).map(([condition, palette]) => [
+    mix(palette, night, moment[condition] && (1 - moment.day) * 0.74),
+    moment[condition] * (1 - moment.lowSun * 0.36),
+  ]);
+  return glaze(fair, ...coats);
+}

@@ -1,0 +1,18 @@
+const turnsLeft = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]) <= 0;
+
+function halfHull(points) {
+  const hull = [];
+  for (const point of points) {
+    while (hull.length > 1 && turnsLeft(hull[hull.length - 2], hull[hull.length - 1], point))
+      hull.pop();
+    hull.push(point);
+  }
+  return hull.slice(0, -1);
+}
+
+/** The outline that a convex shape covers as it slides by `[dx, dy]`: its shadow. */
+export function swept(points, [dx, dy]) {
+  const both = [...points, ...points.map(([x, y]) => [x + dx, y + dy])];
+  both.sort((a, b) => a[0] - b[0] || a[1] - b[1]);
+  return [...halfHull(both), ...halfHull(both.reverse())];
+}

@@ -1,0 +1,93 @@
+import { times, toward } from "../../kit/numbers.js";
+
+const arc = (centre, radius, from, to) =>
+  times(Math.abs(to - from) / 4 + 1, (step) =>
+    toward(centre, Math.min(to, from + step * 4), radius),
+  );
+
+const bar = (centre, length, width, angle) =>
+  [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+  ].map(([along, across]) =>
+    toward(toward(centre, angle, (along * length) / 2), angle + 90, (across * width) / 2),
+  );
+
+// Everything is placed on one slanting axis, as `[along it, off it]`.
+const DIALS = [
+  { at: [-130, -20], radius: 232, rise: 1, face: "chalk", inlay: "red", pattern: "half" },
+  { at: [285, 128], radius: 122, rise: 0.8, face: "black", inlay: "chalk", pattern: "bars" },
+  { at: [250, -205], radius: 74, rise: 1.2, face: "yellow", inlay: "black", pattern: "moon" },
+  { at: [-425, 210], radius: 48, rise: 0.9, face: "blue", inlay: "chalk", pattern: "half" },
+  { at: [690, 95], radius: 62, rise: 1, face: "red", inlay: "chalk", pattern: "moon", outer: true },
+];
+const BLOCKS = [
+  {
+    at: [20, 0],
+    rise: 0.22,
+    colour: "black",
+    outline: (c, a, reach) => bar(c, 1080 * reach, 11, a),
+  },
+  { at: [140, -10], rise: 0.3, colour: "chalk", outline: (c, a) => bar(c, 700, 15, a + 90) },
+  { at: [-70, 250], rise: 0.6, colour: "yellow", outline: (c, a) => arc(c, 128, a, a + 180) },
+  {
+    at: [365, -22],
+    rise: 0.7,
+    colour: "blue",
+    outline: (c, a) => [c, ...arc(c, 168, a - 90, a + 2)],
+  },
+  {
+    at: [-640, -118],
+    rise: 0.7,
+    colour: "black",
+    outline: (c, a) => bar(c, 150, 150, a),
+    outer: true,
+  },
+  ...times(4, (index) => ({
+    at: [-30 + index * 34, -335 + index * 12],
+    rise: 0.45,
+    colour: index === 3 ? "red" : "black",
+    outline: (c, a) => bar(c, 96 + index * 24, 11, a + 90),
+  })),
+];
+
+const PATTERNS = {
+  half: (centre, radius) => [arc(centre, radius, 0, 180)],
+  moon: (centre, radius) => [arc(toward(centre, 0, radius * 0.46), radius * 0.34, 0, 360)],
+  bars: (centre, radius) =>
+    [-0.6, -0.3, 0, 0.3, 0.6].map((off) =>
+      bar(
+        toward(centre, 90, off * radius),
+        radius * 2 * Math.sqrt(0.7 - off ** 2),
+        radius * 0.1,
+        0,
+      ),
+    ),
+};
+
+export function formRelief({ width, height }) {
+  const aspect = width / height;
+  const axis = 52 + Math.log(aspect) * (aspect > 1 ? 38 : 58);
+  const long = Math.max(aspect, 1 / aspect);
+  const middle = [width / 2, height / 2];
+  const place = ([along, off]) => toward(toward(middle, axis, along), axis + 90, off);
+  const fits = ({ outer }) => !outer || long > 1.55;
+  const hub = place(DIALS[0].at);
+
+  return {
+    field: bar(place([1140, 0]), 2000, 3000, axis),
+    hub,
+    hours: times(24, (hour) => toward(hub, 180 + hour * 15, 262)),
+    blocks: BLOCKS.filter(fits).map((block) => ({
+      ...block,
+      outline: block.outline(place(block.at), axis, long ** 0.7),
+    })),
+    dials: DIALS.filter(fits).map((dial) => {
+      const centre = place(dial.at);
+      const inlays = PATTERNS[dial.pattern](centre, dial.radius);
+      return { ...dial, centre, inlays, outline: arc(centre, dial.radius, 0, 356) };
+    }),
+  };
+}
