@@ -17,6 +17,7 @@ const storageName = `oriel-display:${new URLSearchParams(location.search).get("s
 
 const stageElement = Object.assign(document.createElement("div"), { className: "stage" });
 let view = { stageElement, artwork: null, covered: false };
+let hasShown = false;
 
 function update(changes) {
   if (Object.keys(changes).every((key) => changes[key] === view[key])) return;
@@ -24,7 +25,8 @@ function update(changes) {
   const { locale } = view.state;
   const language = chooseLanguage(locale ? [locale] : [...navigator.languages]);
   document.documentElement.lang = language;
-  render(<Wall {...view} language={language} />, document.querySelector("main"));
+  hasShown ||= view.showing;
+  render(<Wall {...view} language={hasShown ? language : null} />, document.querySelector("main"));
 }
 
 keepAwake();

@@ -1,14 +1,15 @@
 import { createContext } from "preact";
 import { useContext, useEffect, useState } from "preact/hooks";
 
+/** Null until the first picture is up, so that the picture never waits for words. */
 export const Language = createContext(null);
 
-/** Words arrive a moment after the picture, which never waits for them. */
 export function useTranslation() {
   const language = useContext(Language);
   const [{ t }, setWords] = useState({ t: () => "" });
 
   useEffect(() => {
+    if (!language) return undefined;
     let current = true;
     import("./translator.js")
       .then(({ translatorFor }) => translatorFor(language))

@@ -99,7 +99,7 @@ export async function openLibrary({ files, api, clock }) {
 
     want(artworks) {
       const ids = new Set(artworks.map(({ id }) => id));
-      if (wanted.some(({ id }) => !ids.has(id))) tooLarge.clear();
+      if (wanted.some(({ id }, rank) => id !== artworks[rank]?.id)) tooLarge.clear();
       if (download && !ids.has(download.artworkId)) download.cancel.abort();
       wanted = artworks;
       return inTurn(fill);

@@ -49,10 +49,10 @@ export async function startPlayer(parts) {
     cancelTick();
     cancelTick = clock.after(Math.min(TICK_MS, due.changesInMs), tick);
     stage.show(due);
-    onView?.({ state, connected, hasWeather: weather.at(state.place) !== null });
 
     const health = check(due.cue);
     showing = health.showing;
+    onView({ state, connected, showing, hasWeather: weather.at(state.place) !== null });
     if (!connected) return;
     reporter.update(health);
     weather.refresh(state);

@@ -1,4 +1,5 @@
 import { basename, join } from "node:path";
+import compression from "compression";
 import express from "express";
 import { contentSecurityPolicy } from "helmet";
 
@@ -30,6 +31,6 @@ export function displayPage({ publicUrl }) {
 
   return express
     .Router()
-    .use(policy, express.static(BUILT_DISPLAY, { setHeaders }))
+    .use(policy, compression(), express.static(BUILT_DISPLAY, { setHeaders }))
     .get("/", notBuilt);
 }
