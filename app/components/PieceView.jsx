@@ -7,8 +7,11 @@ import LivePiece from "./pieces/LivePiece";
 import StillPiece from "./pieces/StillPiece";
 import styles from "./PieceView.styles";
 
-/** A real-time work, composed for the size that `style` gives it. */
-export default function PieceView({ artwork, inputs, animated, paused, fit = "cover", style }) {
+/**
+ * A real-time work, composed for the size that `style` gives it. When `animated`, it rests while
+ * `paused` or out of sight, and under Reduce Motion unless its motion is `essential`.
+ */
+export default function PieceView({ artwork, inputs, animated, fit = "cover", style, ...live }) {
   const [view, setView] = useState(null);
   const prefix = `piece${useId().replace(/\W/g, "")}`;
   const pieceId = artwork.mediaKey;
@@ -24,11 +27,16 @@ export default function PieceView({ artwork, inputs, animated, paused, fit = "co
   return (
     <View style={[styles.view, style]} onLayout={measure} testID={`piece-${pieceId}`}>
       {!known && (
-        <Image source={artwork.thumbUrl} contentFit={fit} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={artwork.thumbUrl}
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {known && view && (
         <View style={[styles.picture, size]} aria-hidden>
-          <Piece frame={frameFor(view)} {...{ pieceId, inputs, size, prefix, paused }} />
+          <Piece frame={frameFor(view)} {...{ pieceId, inputs, size, prefix }} {...live} />
         </View>
       )}
     </View>

@@ -41,7 +41,8 @@ export function createAirBlend(weather) {
     isChanging: (time) => time < change.end,
     aim(next, time, ms = BLEND_MS) {
       const to = airOf(next);
-      if (!isSame(to, change.to)) change = { from: at(time), to, start: time, end: time + ms };
+      if (isSame(to, change.to) && change.end <= time + ms) return;
+      change = { from: at(time), to, start: time, end: time + ms };
     },
   };
 }

@@ -1,12 +1,18 @@
 import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { composeScene } from "../../../core/pieces/scene.js";
 import { useBlendedAir } from "../../hooks/useBlendedAir";
+import { useInSight } from "../../hooks/useInSight";
 import { usePieceSeconds } from "../../hooks/usePieceSeconds";
 import PieceLayer from "./PieceLayer";
 
-export default function LivePiece({ pieceId, inputs, frame, size, prefix, paused }) {
-  const seconds = usePieceSeconds(!paused);
-  const air = useBlendedAir(inputs.weather);
+export default function LivePiece({ pieceId, inputs, frame, size, prefix, paused, essential }) {
+  const inSight = useInSight();
+  const reduceMotion = useReducedMotion();
+  const running = inSight && !paused && (essential || !reduceMotion);
+  const seconds = usePieceSeconds(running);
+  const pace = inputs.byHand ? "quick" : "slow";
+  const air = useBlendedAir(inputs.weather, running ? pace : "instant");
   const { layers } = composeScene(pieceId, frame, inputs, air);
   const unit = size.width / frame.width;
   const height = frame.height * unit;

@@ -1,0 +1,12 @@
+import { keepPreviousData } from "@tanstack/react-query";
+
+/** `place` is a city, or a position that is already rounded. */
+export const fetchWeather = (api, { id, lat, lon }) =>
+  api.get("/weather", { params: id ? { city: id } : { lat, lon } });
+
+export const citiesQuery = (api, q) => ({
+  queryKey: ["cities", q],
+  queryFn: async ({ signal }) => (await api.get("/cities", { params: { q }, signal })).items,
+  staleTime: Infinity,
+  placeholderData: keepPreviousData,
+});

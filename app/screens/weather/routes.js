@@ -1,0 +1,5 @@
+import WeatherLocation from "./WeatherLocation";
+
+export const weatherRoutes = [
+  { name: "WeatherLocation", component: WeatherLocation, path: "settings/weather" },
+];
