@@ -14,7 +14,7 @@ export const capabilityFor = (kind) => CAPABILITY_BY_KIND[kind] ?? null;
 export const isPending = (command) => command.state === "queued" || command.state === "sent";
 
 /** The state with a cue held above the schedules until their playlist changes. */
-export function withHold(state, cue, now) {
+function withHold(state, cue, now) {
   const { anchor, pausedAt = null } = cue;
   return {
     ...state,
@@ -23,6 +23,7 @@ export function withHold(state, cue, now) {
       ...contentOf(cue),
       anchor,
       pausedAt,
+      since: now,
       over: scheduledEntry(state, now)?.playlistId ?? null,
       until: nextScheduleChange(state, now)?.at ?? null,
     },

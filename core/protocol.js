@@ -1,6 +1,7 @@
 import { SECOND } from "./clock.js";
 
 export const PROTOCOL = 1;
+export const HELLO_TIMEOUT_MS = 10 * SECOND;
 export const STATUS_INTERVAL_MS = 15 * SECOND;
 export const SILENCE_MS = 45 * SECOND;
 
