@@ -8,6 +8,9 @@ export const UPDATE_STEPS = ["downloading", "verifying", "restarting"];
 
 export const isUpdating = (update) => UPDATE_STEPS.includes(update?.phase);
 
+/** Faults are listed newest first, and only the newest can still be going on. */
+export const openFault = ([newest]) => (newest?.endedAt === null ? newest : null);
+
 const instant = z.int().min(0).max(Date.UTC(9999, 0));
 
 /** All that a supervisor has to say. Each report replaces the last, so repeats are harmless. */

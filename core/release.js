@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 export const MAX_BUNDLE_BYTES = 32 * 1024 * 1024;
-export const MAX_NOTES_LENGTH = 2000;
 
 export const versionSchema = z
   .string()

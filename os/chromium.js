@@ -49,9 +49,9 @@ export async function openChromium(options) {
     const pageUrl = `${serverUrl}/display/`;
     await servePlayerFiles({ devTools: await context.newCDPSession(page), pageUrl, folder });
     await page.exposeFunction("orielApplyUpdate", host.applyUpdate);
-    const { origin } = new URL(serverUrl);
-    await context.grantPermissions(PERMISSIONS, { origin });
-    await page.addInitScript(installHost, { origin, device: host.device, identity: host.identity });
+    const { device, identity } = host;
+    await context.grantPermissions(PERMISSIONS, { origin: serverUrl });
+    await page.addInitScript(installHost, { serverUrl, device, identity });
     await page.goto(pageUrl, { waitUntil: "commit" });
   }
 
@@ -66,8 +66,8 @@ export async function openChromium(options) {
 }
 
 // Runs in the page, before the player's script.
-function installHost({ origin, device, identity }) {
-  if (globalThis.location.origin !== origin) return;
+function installHost({ serverUrl, device, identity }) {
+  if (globalThis.location.origin !== serverUrl) return;
   globalThis.orielHost = {
     device,
     identity,

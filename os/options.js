@@ -16,7 +16,7 @@ function serverAddress(text) {
   if (url?.protocol !== "https:" && !isLocal) {
     throw new InvalidArgumentError("It must start with https://, unless it is this machine.");
   }
-  return `${url.origin}${url.pathname}`.replace(/(\/display)?\/*$/, "");
+  return url.origin;
 }
 
 function publicKeyIn(file) {

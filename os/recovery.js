@@ -1,4 +1,4 @@
-import { FAULTS_KEPT } from "../core/boxReport.js";
+import { FAULTS_KEPT, openFault } from "../core/boxReport.js";
 import { MINUTE, SECOND } from "../core/clock.js";
 
 const FIRST_WAIT_MS = SECOND;
@@ -11,7 +11,7 @@ export function createRecovery({ memory, clock, time, log, restart, report }) {
   let restartDue = false;
   let cancelWait;
 
-  const hasOpenFault = () => memory.read().faults[0]?.endedAt === null;
+  const hasOpenFault = () => openFault(memory.read().faults) !== null;
 
   function saveFaults(faults) {
     memory.note({ faults: faults.slice(0, FAULTS_KEPT), time: time.snapshot() });
