@@ -15,7 +15,3 @@ export function monthsBetween(first, last) {
   for (let month = first; month <= last; month = addMonths(month, 1)) months.push(month);
   return months;
 }
-
-export function formatMonth(month, locale, parts = { month: "long", year: "numeric" }) {
-  return new Intl.DateTimeFormat(locale, { ...parts, timeZone: "UTC" }).format(monthStart(month));
-}
