@@ -63,6 +63,7 @@ module.exports = defineConfig([
             include: ["label", "title", "subtitle", "message", "placeholder", "alt", "aria-label"],
           },
           callees: { exclude: [".*"] },
+          "object-properties": { include: ["label", "title", "subtitle", "message"] },
         },
       ],
     },

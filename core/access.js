@@ -23,6 +23,10 @@ export function playsOnScreens(account, artwork, now) {
   return account.access.screens && artwork.licensed && hasViewingAccess(account, now);
 }
 
+export function isOwnWork(account, { artistId }) {
+  return account.access.artist && account.artistId === artistId;
+}
+
 export function keepsPlaylists(account) {
   return account.access.view || account.access.screens;
 }

@@ -1,0 +1,5 @@
+import PlaylistDetail from "./PlaylistDetail";
+
+export const playlistRoutes = [
+  { name: "Playlist", component: PlaylistDetail, path: "playlists/:id" },
+];

@@ -1,0 +1,61 @@
+import { onForeground } from "../utils/onForeground";
+import { createStoredState } from "./storedState";
+
+/** Who is signed in. Only the API's 401 or signing out ends a session. */
+export function createSession(services) {
+  const { tokens, crashes, connection } = services;
+  const store = createStoredState({
+    name: "session",
+    version: 1,
+    initial: { user: null, token: null },
+    partialize: ({ user }) => ({ user }),
+  });
+
+  async function end() {
+    store.setState({ user: null, token: null });
+    crashes.identify(null);
+    await tokens.clear();
+  }
+
+  async function refresh() {
+    const { token } = store.getState();
+    if (!token) return;
+    const user = await services.api.get("/me").catch(() => null);
+    if (user && store.getState().token === token) store.setState({ user });
+  }
+
+  return {
+    store,
+    end,
+    refresh,
+    async begin({ token, user }) {
+      await tokens.write(token);
+      store.setState({ token, user });
+      crashes.identify(user.id);
+    },
+    signOut() {
+      // Signing out must work offline too; an unreported session expires on the server.
+      services.api.post("/auth/logout").catch(() => {});
+      return end();
+    },
+    async restore() {
+      const [token] = await Promise.all([tokens.read(), store.persist.rehydrate()]);
+      const { user } = store.getState();
+      // The keychain outlives a reinstall, and the stored account does not.
+      if (!token || !user) return end();
+      store.setState({ token });
+      crashes.identify(user.id);
+    },
+    start() {
+      refresh();
+      const stopForeground = onForeground(refresh);
+      const stopReconnect = connection.store.subscribe(
+        (now, before) => now.online && !before.online && refresh(),
+      );
+      return () => {
+        stopForeground();
+        stopReconnect();
+      };
+    },
+  };
+}
