@@ -1,15 +1,15 @@
 import { resolve } from "node:path";
 import { z } from "zod";
+import { isSecureAddress } from "../core/addresses.js";
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const WEATHER_FIELD = /^(tempC|windMs|condition)\s*=\s*(\S+)$/;
 
 const address = (protocol, error) => z.url({ protocol, error, abort: true });
 
-const webAddress = address(/^https?$/, "must be an https address").refine((text) => {
-  const { protocol, hostname } = new URL(text);
-  return protocol === "https:" || LOOPBACK.test(hostname);
-}, "must be an https address (http is accepted for loopback only)");
+const webAddress = address(/^https?$/, "must be an https address").refine(
+  isSecureAddress,
+  "must be an https address (http is accepted for loopback only)",
+);
 
 const weatherFields = z
   .string()

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { isLicensed } from "../../core/access.js";
+import { isLicensed, isOwnWork } from "../../core/access.js";
 import { SECOND } from "../../core/clock.js";
 
 export const artworkType = z.enum(["video", "realtime"]);
@@ -28,9 +28,6 @@ export const artworkRecord = z
     downloadBytes: z.int(),
   })
   .meta({ id: "Artwork" });
-
-export const isOwnWork = (account, work) =>
-  account.access.artist && account.artistId === work.artistId;
 
 /** Every account sees live works; an artist also sees their own at any status. */
 export const isVisibleTo = (account, work) =>

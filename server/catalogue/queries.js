@@ -2,6 +2,7 @@ import { announceChange } from "../changes.js";
 import { found } from "../errors/index.js";
 import { foldText, tidyName } from "../text.js";
 import { findArtist } from "./artists.js";
+import { tierName } from "./tiers.js";
 
 export const DEFAULT_TIER = "standard";
 
@@ -55,7 +56,7 @@ export async function insertArtwork(db, work, now) {
       sourceLang,
       type,
       inputs,
-      accessTier,
+      tierName(accessTier),
       reviewStatus,
       manifest.mediaKey,
       manifest.durationMs,
@@ -88,7 +89,7 @@ export function updateArtwork(db, id, changes) {
         title && searchTextOf(title, artistName),
         changes.description,
         changes.sourceLang,
-        changes.accessTier,
+        changes.accessTier && tierName(changes.accessTier),
       ],
     );
     await announceChange(tx, { artworkId: id });

@@ -1,6 +1,6 @@
-import { isLicensed, playsOnPhone, playsOnScreens } from "../../core/access.js";
+import { isLicensed, isOwnWork, playsOnPhone, playsOnScreens } from "../../core/access.js";
 import { findAccount } from "../accounts/queries.js";
-import { isOwnWork, isVisibleTo } from "../catalogue/present.js";
+import { isVisibleTo } from "../catalogue/present.js";
 import { screenShows } from "../devices/access.js";
 
 /** The best of a work that a caller may have: full, preview, none, or null if it is hidden. */

@@ -3,6 +3,8 @@ import { isVisibleTo } from "../catalogue/present.js";
 import { findWorkStandings } from "../catalogue/queries.js";
 import { announceChange } from "../changes.js";
 import { ApiError, found } from "../errors/index.js";
+import { keepingPlace } from "../players/keepingPlace.js";
+import { listSchedulesUsing } from "../schedules/queries.js";
 import {
   deletePlaylist,
   insertPlaylist,
@@ -44,13 +46,15 @@ export function editPlaylist({ db, clock }, account, playlistId, changesTo) {
 
     await announceChange(tx, { playlistId });
     const now = clock.now();
-    return storePlaylist(tx, after, now);
+    return keepingPlace(tx, { playlistId }, now, () => storePlaylist(tx, after, now));
   });
 }
 
 export function removePlaylist({ db }, account, playlistId) {
   return db.transaction(async (tx) => {
     found(await lockPlaylist(tx, account.id, playlistId));
+    const schedules = await listSchedulesUsing(tx, playlistId);
+    if (schedules.length > 0) throw new ApiError("playlist_in_use", { schedules });
     await deletePlaylist(tx, playlistId);
     await announceChange(tx, { userId: account.id });
   });

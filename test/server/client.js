@@ -32,3 +32,10 @@ export function createClient(baseUrl, token) {
 
 /** `"404 not_found"` for a refusal and `"200"` for a success, to assert on both at once. */
 export const outcome = ({ status, body }) => `${status} ${body?.error?.code ?? ""}`.trim();
+
+/** The body of a call that sets a test up, and so must succeed. */
+export async function created(call) {
+  const { status, body } = await call;
+  if (status >= 300) throw new Error(`Setting up failed with ${status}: ${JSON.stringify(body)}`);
+  return body;
+}

@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { ACCESS_FLAGS } from "../../core/access.js";
 import { DAY, SECOND } from "../../core/clock.js";
+import { CAPABILITIES } from "../../core/players.js";
 import { hashPassword } from "../../server/accounts/passwords.js";
 import { insertAccount, storePasswordHash } from "../../server/accounts/queries.js";
 import { startSession } from "../../server/accounts/sessions.js";
@@ -9,7 +10,7 @@ import { findOrCreateArtist } from "../../server/catalogue/artists.js";
 import { DEFAULT_TIER, insertArtwork } from "../../server/catalogue/queries.js";
 import { describeFile } from "../../server/importing/describeFile.js";
 import { insertPlaylist } from "../../server/playlists/queries.js";
-import { createClient } from "./client.js";
+import { createClient, created } from "./client.js";
 
 // One pixel, so that a page which shows a made-up work logs no failed picture.
 const PICTURE = Buffer.from("R0lGODlhAQABAIAAAFVVVQAAACwAAAAAAQABAAACAkQBADs=", "base64");
@@ -76,6 +77,23 @@ export function createFactories({ db, media, clock, settings }) {
       const name = `Playlist ${(count += 1)}`;
       const artworkIds = works.map((work) => work.id);
       return insertPlaylist(db, { ownerId: owner.id, name, artworkIds, ...fields }, clock.now());
+    },
+
+    /** A paired Player that has never connected, with its device's `token` and an `api` client. */
+    async screen(owner, fields) {
+      const description = { model: "Test", osType: "vendorOS", osVersion: "1.0.0" };
+      const device = { ...description, capabilities: CAPABILITIES, ...fields };
+      const { token, code } = await created(
+        createClient(settings.publicUrl).post("/devices", device),
+      );
+      const player = await created(owner.api.post("/pairing", { code }));
+      return { ...player, token, api: createClient(settings.publicUrl, token) };
+    },
+
+    schedule(owner, { screen, playlist, ...fields }) {
+      const target = { targetType: "player", targetId: screen.id, playlistId: playlist.id };
+      const when = { weekdays: [1], start: "09:00", end: "12:00", tz: "UTC" };
+      return created(owner.api.post("/schedules", { ...target, ...when, ...fields }));
     },
   };
 }
