@@ -5,18 +5,23 @@ import { isTimeZone } from "./scheduleZones.js";
 
 export const MAX_ENTRIES_PER_TARGET = 200;
 
-const TYPED_TIME = /^(\d{1,2})(?:[:.,h ]? ?([0-5]\d))?(?::00|h)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
+const TYPED_TIME = /^(\D*)(\d{1,2})[:.,h時时点시]?(?:([0-5]\d)(?::00|[分분])?)?(\D*)$/;
+
+// The words that the 12 hour clocks of Oriel's languages put before or after a time.
+const MORNING = /^(am?|오전|午前|上午|凌晨|清晨|早上)$/;
+const AFTERNOON = /^(pm?|오후|午後|下午|中午|晚上)$/;
 
 /** A time as people type it ("9", "9.30", "0930", "21h30", "9:30 pm") as "HH:mm", or null. */
 export function readTime(text) {
-  const match = TYPED_TIME.exec(text.normalize("NFKC").trim().toLowerCase());
+  const match = TYPED_TIME.exec(text.normalize("NFKC").replace(/\s/g, "").toLowerCase());
   if (!match) return null;
 
-  const [, typedHour, typedMinute = "0", half] = match;
+  const [, before, typedHour, typedMinute = "0", after] = match;
+  const half = before + after.replace(/\./g, "");
   let hour = Number(typedHour);
   if (half) {
-    if (hour < 1 || hour > 12) return null;
-    hour = (hour % 12) + (half === "p" ? 12 : 0);
+    if (hour > 12 || !(MORNING.test(half) || AFTERNOON.test(half))) return null;
+    hour = (hour % 12) + (AFTERNOON.test(half) ? 12 : 0);
   }
   const minutes = hour * 60 + Number(typedMinute);
   return minutes <= MINUTES_PER_DAY ? timeOf(minutes) : null;

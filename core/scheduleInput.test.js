@@ -20,7 +20,9 @@ test("times are read as people type them", () => {
   for (const typed of ["9:30", " 09:30 ", "9.30", "930", "0930", "9h30", "9:30 AM", "９：３０"]) {
     assert.equal(readTime(typed), "09:30", typed);
   }
-  assert.equal(readTime("9 p.m."), "21:00");
+  for (const typed of ["9 p. m.", "21 h", "오후 9:00", "晚上9:00", "21時"]) {
+    assert.equal(readTime(typed), "21:00", typed);
+  }
   assert.equal(readTime("12:12am"), "00:12");
   assert.equal(readTime("12pm"), "12:00");
   assert.equal(readTime("24"), "24:00");

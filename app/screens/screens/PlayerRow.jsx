@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import ArtworkPicture from "../../components/ArtworkPicture";
+import Row from "../../components/Row";
+import { useFormat } from "../../hooks/useFormat";
+import { useNow } from "../../hooks/useNow";
+import { isOnline, statusLine, statusTone } from "./playerStatus";
+
+export function PlayerPicture({ player, style }) {
+  return (
+    <ArtworkPicture
+      artwork={player.nowPlayingArtwork}
+      place={player.city}
+      dimmed={!isOnline(player)}
+      icon="tv-outline"
+      style={style}
+    />
+  );
+}
+
+export default function PlayerRow({ player, ...row }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  return (
+    <Row
+      leading={<PlayerPicture player={player} />}
+      title={player.name}
+      subtitle={statusLine(player, { t, format, now })}
+      dot={statusTone(player)}
+      {...row}
+    />
+  );
+}
