@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { after, test } from "node:test";
-import { eventually } from "../test/screens/sockets.js";
+import { until } from "../test/screens/sockets.js";
 import { startScriptedBox } from "../test/os/scriptedBox.js";
 import { startTestServer } from "../test/server/harness.js";
 
@@ -20,7 +20,7 @@ async function turnRecoveryOff(box) {
   await box.admin.change({ autoRecovery: false });
   box.settings = { autoRecovery: false };
   await box.pass(1);
-  await eventually(() => box.saved().autoRecovery === false);
+  await until(() => box.saved().autoRecovery === false);
 }
 
 // The display has waited 10 of the 30 seconds before it calls its picture stalled.

@@ -4,7 +4,7 @@ import { mkdir, readFile, readdir, rm } from "node:fs/promises";
 import { createServer, request as forward } from "node:http";
 import { join } from "node:path";
 import { after, test } from "node:test";
-import { eventually } from "../test/screens/sockets.js";
+import { until } from "../test/screens/sockets.js";
 import { createPublisher } from "../test/os/publisher.js";
 import { startScriptedBox } from "../test/os/scriptedBox.js";
 import { startTestServer } from "../test/server/harness.js";
@@ -109,7 +109,7 @@ test("a download cut short leaves the player running", async (context) => {
 test("a download that falls silent shows its progress, and is given up", async (context) => {
   const box = await startBox(context, { serverUrl: await startBadLine(context, () => {}) });
   await box.apply();
-  await eventually(async () => (await box.admin.read()).update?.progress > 0);
+  await until(async () => (await box.admin.read()).update?.progress > 0);
   await box.pass(30);
   assert.equal(await outcomeOf(box), "download, runs 1.0.0");
 });

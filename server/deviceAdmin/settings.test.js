@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MINUTE, SECOND } from "../../core/clock.js";
 import { startSimulatedPlayer } from "../../dev/players/startSimulatedPlayer.js";
-import { eventually } from "../../test/screens/sockets.js";
+import { until } from "../../test/screens/sockets.js";
 import { VENDOR_DEVICE, pairVendorPlayer } from "../../test/os/vendorPlayer.js";
 import { outcome, startTestServer } from "../../test/server/harness.js";
 
@@ -22,7 +22,7 @@ async function playerHoldingTide() {
 
   await owner.api.patch(`/players/${player.id}`, { storePlaylistIds: [playlist.id] });
   const wall = await connect();
-  await eventually(
+  await until(
     async () => (await owner.api.get(`/players/${player.id}`)).body.storage?.artworkIds.length,
   );
   await wall.stop();
@@ -79,7 +79,7 @@ test("an exhibition that gains a work says so, stays on, and is stored again", a
 
   const wall = await connect();
   context.after(() => wall.stop());
-  await eventually(async () => (await admin.read()).exhibition.ready);
+  await until(async () => (await admin.read()).exhibition.ready);
 });
 
 test("an update whose box has gone quiet does not stay under way", async () => {

@@ -7,12 +7,12 @@ import { startSupervisor } from "../../os/supervisor.js";
 import { chromiumPath } from "../browser/harness/chromium.js";
 import { wallOn } from "../browser/wall/openWall.js";
 import { createTestClock } from "../clock.js";
-import { eventually } from "../screens/sockets.js";
+import { until } from "../screens/sockets.js";
 import { adminOf } from "./vendorPlayer.js";
 
 /**
  * The real supervisor with real Chromium, paired to `owner`. Its clock stands still but in
- * `until`, which gives a healthy browser all the real time that it needs for each second.
+ * `runUntil`, which gives a healthy browser all the real time that it needs for each second.
  */
 export async function startRealBox(
   t,
@@ -67,11 +67,11 @@ export async function startRealBox(
         clock,
         log: pino({ level: "error" }),
       }).stop;
-      await eventually(() => box.browser);
+      await until(() => box.browser);
     },
 
-    until: (check) =>
-      eventually(async () => {
+    runUntil: (check) =>
+      until(async () => {
         const record = await box.admin.read();
         await browserSettled();
         return check(record) ? record : passSecond();

@@ -4,25 +4,31 @@ import { join } from "node:path";
 import { pino } from "pino";
 import { SECOND } from "../../core/clock.js";
 import { openSimulatedBrowser } from "../../dev/os/simulatedBrowser.js";
+import { createSimulatedFiles } from "../../dev/players/simulatedParts.js";
+import { startSimulatedPlayer } from "../../dev/players/startSimulatedPlayer.js";
 import { startSupervisor } from "../../os/supervisor.js";
 import { createTestClock } from "../clock.js";
-import { eventually } from "../screens/sockets.js";
+import { until } from "../screens/sockets.js";
 import { pairVendorPlayer } from "./vendorPlayer.js";
 
 /**
  * The real supervisor, paired with the test server, on a clock of its own and with browsers that
- * show a picture whenever `box.shows(version)` says so.
+ * show a picture whenever `box.shows(version)` says so. With `connected`, each browser also runs
+ * the display's logic, so that the player is online, obeys commands and stores works.
  */
-export async function startScriptedBox(t, owner, parts) {
-  const { identity, admin } = await pairVendorPlayer(t, owner);
+export async function startScriptedBox(t, owner, { connected, ...parts } = {}) {
+  const { identity, admin, player } = await pairVendorPlayer(t, owner);
   const dataDir = await mkdtemp(join(t.media.dir, "box-"));
   const clock = createTestClock(t.clock.now());
+  const files = createSimulatedFiles();
 
   async function openBrowser({ host, folder }) {
     const version = host.device.osVersion;
     function startPlayer({ attach }) {
       attach(() => ({ identity, showing: box.shows(version), admin: box.settings }));
-      return { stop() {} };
+      if (!connected) return { stop() {} };
+      const wall = { serverUrl: t.url, identity, files, host: { ...host, attach() {} } };
+      return startSimulatedPlayer(wall);
     }
     const browser = await openSimulatedBrowser({ host, startPlayer });
     box.browser = { ...browser, host, folder, version, openedAt: clock.elapsed() };
@@ -35,6 +41,7 @@ export async function startScriptedBox(t, owner, parts) {
     clock,
     dataDir,
     identity,
+    player,
     browsers: [],
     shows: () => true,
     saved: () => JSON.parse(readFileSync(join(dataDir, "state.json"), "utf8")),
@@ -43,7 +50,7 @@ export async function startScriptedBox(t, owner, parts) {
 
     /** Lets time run until the owner's admin record passes `check`, and answers that record. */
     reported: (check) =>
-      eventually(async () => {
+      until(async () => {
         const record = await admin.read();
         if (check(record)) return record;
         await box.pass(0.25);
