@@ -42,6 +42,18 @@ function queriesOn(client) {
   };
 }
 
+/** pg wants one query at a time on a connection, so those started together take turns. */
+function inTurn(client) {
+  let last = Promise.resolve();
+  return {
+    query(...args) {
+      const run = () => client.query(...args);
+      last = last.then(run, run);
+      return last;
+    },
+  };
+}
+
 export function connect(url, { log, poolSize = 10 }) {
   const pool = new pg.Pool({
     connectionString: url,
@@ -58,15 +70,15 @@ export function connect(url, { log, poolSize = 10 }) {
 
   async function transaction(work) {
     const client = await pool.connect();
-    const tx = { ...queriesOn(client), transaction: (nested) => nested(tx) };
+    const tx = { ...queriesOn(inTurn(client)), transaction: (nested) => nested(tx) };
     let broken = false;
     try {
-      await client.query("BEGIN");
+      await tx.query("BEGIN");
       const result = await work(tx);
-      await client.query("COMMIT");
+      await tx.query("COMMIT");
       return result;
     } catch (error) {
-      await client.query("ROLLBACK").catch(() => (broken = true));
+      await tx.query("ROLLBACK").catch(() => (broken = true));
       throw error;
     } finally {
       client.release(broken);
