@@ -1,17 +1,10 @@
 import { useState } from "react";
 import { MINUTE } from "../../core/clock.js";
 import { hourAt } from "../../core/pieces/light.js";
+import { TYPICAL_WEATHER } from "../../core/pieces/typicalWeather.js";
 import { usePieceInputs } from "./usePieceInputs";
 
 const UNTRIED = { minute: null, condition: null };
-const TYPICAL = {
-  clear: { condition: "clear", tempC: 24, windMs: 2 },
-  cloud: { condition: "cloud", tempC: 16, windMs: 5 },
-  rain: { condition: "rain", tempC: 12, windMs: 4 },
-  snow: { condition: "snow", tempC: -3, windMs: 2 },
-  fog: { condition: "fog", tempC: 7, windMs: 1 },
-  storm: { condition: "storm", tempC: 18, windMs: 15 },
-};
 
 /** The live inputs, with any time of day or condition that is being tried in their place. */
 export function usePieceTrial() {
@@ -26,7 +19,7 @@ export function usePieceTrial() {
     inputs: {
       ...live,
       at: live.at + (minute - liveMinute) * MINUTE,
-      weather: TYPICAL[tried.condition] ?? live.weather,
+      weather: TYPICAL_WEATHER[tried.condition] ?? live.weather,
       byHand: tried !== UNTRIED,
     },
     tryMinute: (next) => setTried((last) => ({ ...last, minute: next })),

@@ -23,13 +23,12 @@ function wander(position, seed) {
   return sum / 6;
 }
 
-/** Each wave is `[reach, seconds, seed]`. Waves that name one seed move together. */
 function sway(waves, seconds, seed) {
   "worklet";
   let sum = 0;
   for (let index = 0; waves && index < waves.length; index += 1) {
     const wave = waves[index];
-    sum += wave[0] * wander(seconds / wave[1], wave[2] ?? seed + index * 101);
+    sum += wave.reach * wander(seconds / wave.seconds, wave.seed ?? seed + index * 101);
   }
   return sum;
 }
@@ -50,8 +49,8 @@ export function poseAt(motion, seconds) {
     opacity: 1,
   };
   if (motion.dim) {
-    const dimmed = 0.5 + wander(time / motion.dim[1], seed + 4);
-    pose.opacity -= motion.dim[0] * Math.min(1, Math.max(0, dimmed));
+    const dimmed = 0.5 + wander(time / motion.dim.seconds, seed + 4);
+    pose.opacity -= motion.dim.reach * Math.min(1, Math.max(0, dimmed));
   }
   if (pass) {
     const rounds = time / pass.every + (pass.phase ?? 0);

@@ -58,9 +58,12 @@ export function byLight({ sun, evening }, { night, twilight, dawn, dusk, day }) 
  * as the day ends, and a low sun shows through them.
  */
 export function byWeather(moment, fair, night, palettes) {
-  const coats = Object.entries(palettes).map(([condition, palette]) => [
-    mix(palette, night, moment[condition] && (1 - moment.day) * 0.74),
-    moment[condition] * (1 - moment.lowSun * 0.36),
-  ]);
+  const dark = 1 - moment.day;
+  const coats = Object.entries(palettes)
+    .filter(([condition]) => moment[condition] > 0)
+    .map(([condition, palette]) => [
+      glaze(palette, ["#000000", dark ** 2 * 0.34], [night, dark * 0.5]),
+      moment[condition] * (1 - moment.lowSun * (condition === "cloud" ? 0.55 : 0.3)),
+    ]);
   return glaze(fair, ...coats);
 }

@@ -1,7 +1,7 @@
 import { alpha } from "./colour.js";
 import { lerp, seeded, times } from "./numbers.js";
 import { ellipse, join, polygon } from "./paths.js";
-import { fill, layer } from "./shapes.js";
+import { fill, layer, wave } from "./shapes.js";
 
 // Sheets take turns to fade in, fall and fade out, each time from a new place.
 const SHEETS = 3;
@@ -39,7 +39,7 @@ export function snowfall(frame, { snow, wind }, { colour, opacity = 0.9, size = 
     const flakes = join(scattered(frame, 50 + sheet, 48).map(flake));
     const by = [wind * 420, 210 + sheet * 60];
     return layer(`snow${sheet}`, [fill(flakes, alpha(colour, opacity * snow))], {
-      x: [[34, 3.1]],
+      x: [wave(34, 3.1)],
       pass: { every: 11, phase: sheet / SHEETS, by, scatter: [70, 40], fade: 0.2 },
     });
   });
@@ -47,6 +47,6 @@ export function snowfall(frame, { snow, wind }, { colour, opacity = 0.9, size = 
 
 /** Lightning beyond the horizon: a slow swell of light, never a strobe. */
 export const distantLightning = (scatter) => ({
-  dim: [0.6, 5],
+  dim: wave(0.6, 5),
   pass: { every: 8.3, lasts: 1.6, scatter, fade: 0.45 },
 });

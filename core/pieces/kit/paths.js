@@ -65,3 +65,9 @@ export function join(paths) {
     bounds: boundsOf(paths.map((path) => path.bounds)),
   };
 }
+
+/** A small polygon written as "x,y x,y …" around a point. */
+export function figure([x, y], corners) {
+  const offsets = corners.split(" ").map((corner) => corner.split(",").map(Number));
+  return polygon(offsets.map(([across, down]) => [x + across, y + down]));
+}

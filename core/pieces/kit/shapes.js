@@ -32,3 +32,9 @@ export const stroke = (path, paint, width) => ({ path, paint, width });
 
 /** Shapes that move as one. `id` is unique in the piece and the same from moment to moment. */
 export const layer = (id, shapes, motion) => ({ id, shapes, motion });
+
+/**
+ * A wandering of up to `reach` either way, which turns about every `seconds`. Waves that name one
+ * `seed` move together. Weather may change the reach, but a change of pace would make it jump.
+ */
+export const wave = (reach, seconds, seed) => ({ reach, seconds, seed });

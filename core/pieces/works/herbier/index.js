@@ -2,7 +2,7 @@ import { alpha, byLight, byWeather, mix } from "../../kit/colour.js";
 import { rainfall, snowfall } from "../../kit/falling.js";
 import { lerp, ramp, times } from "../../kit/numbers.js";
 import { ellipse, rect } from "../../kit/paths.js";
-import { fill, glow, layer, stroke, vertical } from "../../kit/shapes.js";
+import { fill, glow, layer, stroke, vertical, wave } from "../../kit/shapes.js";
 import { formSheet } from "./sheet.js";
 
 const LIGHT = {
@@ -37,7 +37,11 @@ function fireflies({ width, height }, strength) {
       fill(ellipse(at, 46), glow("#ffd86b", strength * 0.6)),
       fill(ellipse(at, 4.5), alpha("#fff6c9", strength)),
     ];
-    return layer(`firefly${index}`, shapes, { x: [[170, 7]], y: [[130, 5.3]], dim: [1, 1.4] });
+    return layer(`firefly${index}`, shapes, {
+      x: [wave(170, 7)],
+      y: [wave(130, 5.3)],
+      dim: wave(1, 1.4),
+    });
   });
 }
 
@@ -66,10 +70,7 @@ export const herbier = {
           lean: wind * 6,
           // One gust crosses the sheet from the left.
           lag: plant.foot[0] / 700,
-          turn: [
-            [2, 4.3],
-            [wind * 4.5, 1.6, 1],
-          ],
+          turn: [wave(2, 4.3), wave(wind * 4.5, 1.6, 1)],
         },
       );
 
@@ -82,17 +83,14 @@ export const herbier = {
       faint.map(rooted("faint", lerp(0.24, 0.14, fog))),
       grasses.map((tuft, index) =>
         layer(`grass${index}`, [fill(tuft, alpha(print, 0.14 + index * 0.2))], {
-          x: [
-            [9, 3.7],
-            [wind * 18, 1.6, 1],
-          ],
+          x: [wave(9, 3.7), wave(wind * 18, 1.6, 1)],
         }),
       ),
       plants.map(rooted("plant", lerp(1, 0.8, fog))),
       seeds.map((seed, index) =>
         layer(`seed${index}`, printed(seed, print, dry * lerp(0.9, 0.5, night)), {
-          y: [[50, 5]],
-          turn: [[40, 4]],
+          y: [wave(50, 5)],
+          turn: [wave(40, 4)],
           pass: {
             every: 29 + index * 4.3,
             by: [lerp(300, 1000, wind), -110],
@@ -100,7 +98,7 @@ export const herbier = {
           },
         }),
       ),
-      fireflies(frame, night * dry * ramp(-0.7, -0.1, warmth)),
+      fireflies(frame, night * dry * (1 - fog) * ramp(-0.7, -0.1, warmth)),
       rainfall(frame, moment, { colour: print, opacity: 0.45 }),
       snowfall(frame, moment, { colour: print, size: 6.5 }),
     ];

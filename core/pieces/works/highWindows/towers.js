@@ -1,32 +1,17 @@
 import { lerp, pick, seeded, times } from "../../kit/numbers.js";
-import { join, polygon, rect } from "../../kit/paths.js";
+import { figure, join, polygon, rect } from "../../kit/paths.js";
 
-export const HOUSEHOLDS = 4;
+const HOUSEHOLDS = 4;
 
 // Far to near. `rise` is the range of heights as shares of the picture; `pane` is a window's pitch.
 const RANKS = [
   { rise: [0.4, 0.64], girth: [50, 92], gap: [-2, 14], pane: 0, landmark: null },
-  { rise: [0.33, 0.58], girth: [78, 124], gap: [14, 70], pane: 15, landmark: [0.62, 0.76] },
-  { rise: [0.24, 0.44], girth: [112, 170], gap: [24, 96], pane: 21, landmark: [0.24, 0.6] },
-  { rise: [0.15, 0.29], girth: [150, 240], gap: [6, 60], pane: 30, landmark: [0.93, 0.5] },
+  { rise: [0.33, 0.58], girth: [78, 124], gap: [14, 70], pane: 11, landmark: [0.62, 0.76] },
+  { rise: [0.24, 0.44], girth: [112, 170], gap: [24, 96], pane: 15, landmark: [0.24, 0.6] },
+  { rise: [0.15, 0.29], girth: [150, 240], gap: [6, 60], pane: 21, landmark: [0.93, 0.5] },
 ];
 
-function waterTank(x, y) {
-  const outline = [
-    [0, 0],
-    [2, -16],
-    [2, -44],
-    [17, -56],
-    [32, -44],
-    [32, -16],
-    [34, 0],
-    [30, 0],
-    [28, -15],
-    [6, -15],
-    [4, 0],
-  ];
-  return polygon(outline.map(([across, up]) => [x + across, y + up]));
-}
+const WATER_TANK = "0,0 2,-16 2,-44 17,-56 32,-44 32,-16 34,0 30,0 28,-15 6,-15 4,0";
 
 function fenestrate(rank, { left, top, wide, tall }, pane, random) {
   const columns = Math.floor((wide - pane * 0.4) / pane);
@@ -40,7 +25,7 @@ function fenestrate(rank, { left, top, wide, tall }, pane, random) {
   for (let y = top + pane * 0.8; y < top + tall - pane; y += pane * 1.3) {
     // Neighbours on a floor tend to keep the same hours.
     const floor = pick(random, rank.windows);
-    const busy = random() ** 2 * 0.9;
+    const busy = 0.12 + random() ** 1.5 * 0.85;
     for (let column = 0; column < columns; column += 1) {
       const household = random() < 0.7 ? floor : pick(random, rank.windows);
       if (random() < busy)
@@ -85,7 +70,7 @@ function raise(rank, { x, girth, tall, tiers, ground, pane }, random) {
       ),
     );
   } else if (tiers === 1 && pane > 20) {
-    rank.tanks.push(waterTank(x + girth * random(0.1, 0.6), roof + 1));
+    rank.tanks.push(figure([x + girth * random(0.1, 0.6), roof + 1], WATER_TANK));
   } else rank.vents.push([corner, roof]);
 }
 

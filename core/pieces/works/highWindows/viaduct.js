@@ -1,43 +1,44 @@
 import { alpha, mix } from "../../kit/colour.js";
 import { times, toward } from "../../kit/numbers.js";
-import { join, polygon, rect } from "../../kit/paths.js";
+import { figure, join, polygon, rect } from "../../kit/paths.js";
 import { fill, layer } from "../../kit/shapes.js";
 
-const SPAN = 190;
+const SPAN = 150;
 const CAR = 150;
 const CARS = 4;
+const CARRIAGE = "0,0 0,-24 6,-29 140,-29 146,-24 146,0";
 
 export function formViaduct({ width, height }) {
   const deck = height - 104;
   const arch = (index) =>
-    times(13, (step) => toward([index * SPAN, height + 4], step * 15 - 90, SPAN * 0.43));
+    times(13, (step) => toward([index * SPAN, height - 16], step * 15 - 90, SPAN * 0.43));
+  const span = (index) => [
+    [(index - 0.43) * SPAN, height],
+    ...arch(index),
+    [(index + 0.43) * SPAN, height],
+  ];
   const cars = times(CARS, (index) => width / 2 + (index - CARS / 2) * CAR);
   return {
     bridge: polygon([
       [-SPAN, deck],
-      ...times(width / SPAN + 2, arch).flat(),
+      ...times(width / SPAN + 2, span).flat(),
       [width + SPAN * 2, deck],
     ]),
+    underpass: rect(0, deck, width, 104),
     coping: rect(0, deck, width, 4),
-    cars: join(
-      cars.map((x) =>
-        polygon([
-          [x, deck],
-          [x, deck - 32],
-          [x + 7, deck - 39],
-          [x + CAR - 12, deck - 39],
-          [x + CAR - 5, deck - 32],
-          [x + CAR - 5, deck],
-        ]),
-      ),
-    ),
+    cars: join(cars.map((x) => figure([x, deck], CARRIAGE))),
     panes: join(
-      cars.flatMap((x) => times(6, (pane) => rect(x + 11 + pane * 21.5, deck - 29, 15, 13))),
+      cars.flatMap((x) => times(8, (pane) => rect(x + 9 + pane * 16.6, deck - 21, 12, 8))),
     ),
   };
 }
 
-export function paintViaduct({ bridge, coping, cars, panes }, { day, snow }, palette, { width }) {
+export function paintViaduct(
+  { bridge, underpass, coping, cars, panes },
+  { day, snow },
+  palette,
+  { width },
+) {
   const stone = mix(palette.shade, "#04060c", 0.55);
   return [
     layer(
@@ -54,6 +55,7 @@ export function paintViaduct({ bridge, coping, cars, panes }, { day, snow }, pal
       },
     ),
     layer("viaduct", [
+      fill(underpass, mix(palette.shade, palette.lit, 0.22)),
       fill(bridge, stone),
       fill(coping, alpha(mix(palette.lit, "#ffffff", snow), 0.4 + snow * 0.5)),
     ]),

@@ -2,24 +2,11 @@ import { alpha, byLight, byWeather, glaze, mix } from "../../kit/colour.js";
 import { rainfall, snowfall } from "../../kit/falling.js";
 import { lerp, radians, ramp } from "../../kit/numbers.js";
 import { ellipse, rect } from "../../kit/paths.js";
-import { fill, glow, layer, stroke, vertical } from "../../kit/shapes.js";
+import { fill, glow, layer, stroke, vertical, wave } from "../../kit/shapes.js";
 import { formBamboo } from "./bamboo.js";
 import { formGround } from "./ground.js";
+import { LIGHT, WEATHER } from "./palette.js";
 
-const LIGHT = {
-  night: { paper: ["#1d2c4e", "#3a4f78"], ink: "#04060d", wash: "#6f83ab" },
-  twilight: { paper: ["#4c4a72", "#b98a74"], ink: "#0b0911", wash: "#c9a79a" },
-  dawn: { paper: ["#dcd3d6", "#f8dcc6"], ink: "#1d1a20", wash: "#fff3e8" },
-  dusk: { paper: ["#c8923c", "#efcd82"], ink: "#1a120b", wash: "#fbe8b4" },
-  day: { paper: ["#ebe3d0", "#f6f0e1"], ink: "#141615", wash: "#fffdf6" },
-};
-const WEATHER = {
-  cloud: { paper: ["#bdbdb6", "#e4e1d6"], ink: "#181a1b", wash: "#85888a" },
-  rain: { paper: ["#77898a", "#d0d7c8"], ink: "#0e1918", wash: "#dfe5da" },
-  snow: { paper: ["#7d848f", "#bcc0c4"], ink: "#16181d", wash: "#f3f4f5" },
-  fog: { paper: ["#dcded9", "#eeeeea"], ink: "#343a3a", wash: "#f6f6f2" },
-  storm: { paper: ["#33373a", "#a39f8b"], ink: "#060707", wash: "#24272a" },
-};
 const VERMILION = "#cf3f27";
 
 function discs({ sun, night, cover, fog, lowSun }, { width, height }) {
@@ -31,7 +18,7 @@ function discs({ sun, night, cover, fog, lowSun }, { width, height }) {
   const moonAt = [width * (0.56 - sun.across * 0.1), height * (0.46 + sun.altitude / 420)];
   const pigment = mix("#d9a53a", VERMILION, lowSun);
   const sunlight = ramp(-7, -1, sun.altitude) * open;
-  const moonlight = night * Math.max(open, 0.14);
+  const moonlight = night * Math.max(open, 0.26);
   return [
     fill(
       ellipse(sunAt, lerp(135, 165, lowSun)),
@@ -53,10 +40,7 @@ function discs({ sun, night, cover, fog, lowSun }, { width, height }) {
 function stalkLayers({ tone, foot, culm, knots, streaks, boughs }, index, moment, { ink, paper }) {
   const { wind, fog, snow, day } = moment;
   const strength = tone * lerp(1, tone * 0.8, fog);
-  const turn = [
-    [1.5, 5.3, index + 1],
-    [wind * 2.6, 1.7, 20],
-  ];
+  const turn = [wave(1.5, 5.3, index + 1), wave(wind * 2.6, 1.7, 20)];
   const foliage = ({ twigs, wet, dry, snow: caps }) => [
     fill(twigs, alpha(ink, strength * 0.85)),
     fill(dry, alpha(ink, strength * 0.58)),
@@ -72,7 +56,7 @@ function stalkLayers({ tone, foot, culm, knots, streaks, boughs }, index, moment
     return layer(`stalk${index}`, [stalk, boughs.map(foliage)], { pivot: foot, turn });
 
   // A bough rides on the stalk's own waves, and flutters about its root besides.
-  const carried = (arm) => turn.map(([degrees, ...wave]) => [radians(degrees) * arm, ...wave]);
+  const carried = (arm) => turn.map((sway) => ({ ...sway, reach: radians(sway.reach) * arm }));
   return [
     layer(`stalk${index}`, stalk, { pivot: foot, turn }),
     boughs.map((bough, place) =>
@@ -80,10 +64,7 @@ function stalkLayers({ tone, foot, culm, knots, streaks, boughs }, index, moment
         pivot: bough.root,
         x: carried(foot[1] - bough.root[1]),
         y: carried(bough.root[0] - foot[0]),
-        turn: [
-          [5, 2.9],
-          [wind * 11, 0.8],
-        ],
+        turn: [wave(5, 2.9), wave(wind * 11, 0.8)],
         lean: wind * (bough.side > 0 ? -18 : 34),
       }),
     ),
@@ -106,10 +87,7 @@ export const kazatake = {
         `wash${index}`,
         strokes.map((path) => fill(path, alpha(base.wash, 0.12 + cover * 0.12))),
         {
-          x: [
-            [220, 27],
-            [wind * 90, 7],
-          ],
+          x: [wave(220, 27), wave(wind * 90, 7)],
         },
       );
     const rain = mix("#c6d0e4", ink, ramp(0.2, 0.5, day) * (1 - storm));
@@ -135,9 +113,9 @@ export const kazatake = {
               glow(base.wash, fog),
             ),
           ],
-          { x: [[width * 0.2, 19]] },
+          { x: [wave(width * 0.2, 19)] },
         ),
-      rainfall(frame, moment, { colour: rain, opacity: 0.42, length: 260 }),
+      rainfall(frame, moment, { colour: rain, opacity: 0.55, length: 260 }),
       snowfall(frame, moment, { colour: mix("#c3cde6", "#ffffff", day), size: 7 }),
     ];
   },

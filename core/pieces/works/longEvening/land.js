@@ -2,52 +2,23 @@ import { createNoise2D } from "simplex-noise";
 import { along, alpha, mix } from "../../kit/colour.js";
 import { brush, spine } from "../../kit/figures.js";
 import { clamp, lerp, seeded, times } from "../../kit/numbers.js";
-import { ellipse, join, polygon, rect } from "../../kit/paths.js";
-import { fill, glow, layer, vertical } from "../../kit/shapes.js";
+import { ellipse, figure, join, polygon, rect } from "../../kit/paths.js";
+import { fill, glow, layer, vertical, wave } from "../../kit/shapes.js";
 
 const OVERHANG = 80;
 const STEP = 8;
 
-// `drop` is the way down from the horizon. Each hill is `[place across, spread, height]`.
+const hill = (across, spread, high) => ({ across, spread, high });
+
+// `drop` is the share of the way down from the horizon, and `wood` the height of the trees.
 const RIDGES = [
-  {
-    drop: 0.03,
-    rough: 30,
-    hills: [
-      [0.43, 230, 165],
-      [-0.02, 220, 60],
-      [1.04, 200, 50],
-    ],
-  },
-  {
-    drop: 0.14,
-    rough: 22,
-    hills: [
-      [0.13, 300, 74],
-      [0.64, 220, 40],
-      [1, 240, 56],
-    ],
-  },
-  {
-    drop: 0.27,
-    rough: 17,
-    hills: [
-      [0.86, 360, 78],
-      [0.33, 240, 42],
-    ],
-  },
-  {
-    drop: 0.43,
-    rough: 13,
-    hills: [
-      [0.04, 420, 104],
-      [0.58, 260, 40],
-    ],
-    wood: 11,
-  },
-  { drop: 0.63, rough: 9, hills: [[0.97, 520, 132]], wood: 19 },
-  { drop: 0.85, rough: 6, hills: [[0.24, 430, 128]], wood: 0 },
-  { drop: 1.04, rough: 5, hills: [[0.92, 560, 122]], wood: 0 },
+  { drop: 0.03, rough: 30, hills: [hill(0.43, 230, 165), hill(-0.02, 220, 60), hill(1, 200, 50)] },
+  { drop: 0.14, rough: 22, hills: [hill(0.13, 300, 74), hill(0.64, 220, 40), hill(1, 240, 56)] },
+  { drop: 0.27, rough: 17, hills: [hill(0.86, 360, 78), hill(0.33, 240, 42)] },
+  { drop: 0.43, rough: 13, hills: [hill(0.04, 420, 104), hill(0.58, 260, 40)], wood: 11 },
+  { drop: 0.63, rough: 9, hills: [hill(0.97, 520, 132)], wood: 19 },
+  { drop: 0.85, rough: 6, hills: [hill(0.24, 430, 128)] },
+  { drop: 1.04, rough: 5, hills: [hill(0.92, 560, 122)] },
 ];
 const FARM_RIDGE = 5;
 
@@ -58,10 +29,11 @@ function crestOf({ drop, rough, hills }, index, frame, noise) {
   const widen = (frame.width / 1400) ** 0.7;
   const raise = (frame.height / 1000) ** 0.6;
   return (x) => {
-    const hill = ([at, spread, high]) =>
-      high * Math.exp(-(Math.abs((x - at * frame.width) / spread / widen) ** (index ? 2 : 1.35)));
+    const rise = ({ across, spread, high }) =>
+      high *
+      Math.exp(-(Math.abs((x - across * frame.width) / spread / widen) ** (index ? 2 : 1.35)));
     const crag = (size) => (0.4 - Math.abs(noise(x / size, index * 9 + size))) * (size / 260);
-    const mass = hills.reduce((sum, each) => sum + hill(each), 0);
+    const mass = hills.reduce((sum, each) => sum + rise(each), 0);
     return base - mass * raise - rough * (crag(300) + crag(110) * 0.8 + crag(36) * 0.7);
   };
 }
@@ -73,36 +45,35 @@ const fir = ([x, y], tall) =>
     [x + tall * 0.3, y + 4],
   ]);
 
-function cypress([x, y], tall, random) {
+function cypresses(crest, x, spacing, heights, random) {
   const widths = [0.1, 0.19, 0.21, 0.2, 0.18, 0.15, 0.11, 0.06, 0];
-  const pressure = widths.map((width) => width * tall * random(0.85, 1.1));
-  return brush(spine([x, y + 8], random(-2, 1), tall, random(0, 6), 12), pressure);
+  return heights.map((tall, index) => {
+    const foot = x + index * spacing;
+    const trunk = spine([foot, crest(foot) + 8], random(-2, 1), tall, random(0, 6), 12);
+    return brush(
+      trunk,
+      widths.map((width) => width * tall * random(0.85, 1.1)),
+    );
+  });
 }
+
+const FARMHOUSE = "-44,8 -44,-22 -34,-32 4,-32 4,-52 15,-62 26,-52 26,-24 50,-17 50,12";
 
 function farmOn(crest, x, random) {
   const y = crest(x) + 6;
-  const outline = [
-    [-44, 4],
-    [-44, -22],
-    [-34, -32],
-    [4, -32],
-    [4, -52],
-    [15, -62],
-    [26, -52],
-    [26, -24],
-    [50, -17],
-    [50, 4],
-  ];
-  const trees = [
-    [-86, 62],
-    [-64, 92],
-    [72, 74],
-  ];
+  // Rows of vines fan out from the house and over the shoulder of the hill.
+  const vines = (row) => {
+    const top = x + (row - 6) * 30;
+    const fan = (row - 6) * 7.5;
+    return brush(spine([top, crest(top) + 12], 180 - fan * 1.5, 330, fan * 0.5), [0, 7, 14, 20]);
+  };
   return {
     walls: [
-      polygon(outline.map(([across, up]) => [x + across, y + up])),
-      ...trees.map(([across, tall]) => cypress([x + across, crest(x + across)], tall, random)),
+      figure([x, y], FARMHOUSE),
+      ...cypresses(crest, x - 86, 22, [62, 92], random),
+      ...cypresses(crest, x + 72, 0, [74], random),
     ],
+    vines: join(times(13, vines)),
     windows: join([
       rect(x - 30, y - 19, 6, 9),
       rect(x - 13, y - 19, 6, 9),
@@ -151,17 +122,10 @@ export function formLand(frame) {
       .filter(([, growth]) => growth > 0.2)
       .map(([x, growth]) => fir([x, crest(x)], wood * growth * random(0.55, 1.2)));
     const farm = index === FARM_RIDGE ? farmOn(crest, frame.width * 0.26, random) : null;
-    const avenue = (
-      index === RIDGES.length - 1
-        ? [
-            [-58, 150],
-            [0, 232],
-            [44, 178],
-          ]
-        : []
-    )
-      .map(([across, tall]) => [frame.width * 0.87 + across, tall])
-      .map(([x, tall]) => cypress([x, crest(x)], tall, random));
+    const isNearest = index === RIDGES.length - 1;
+    const avenue = isNearest
+      ? cypresses(crest, frame.width * 0.87 - 50, 48, [150, 232, 178], random)
+      : [];
     const heights = points.map((point) => point[1]);
     return {
       body: join([
@@ -188,7 +152,7 @@ export function paintLand(ridges, moment, palette, { width, height }) {
     const crest = mix(along(palette.land, near), palette.haze, lost);
     const mist = lerp(0.72, 0.02, near ** 0.9) + (fog * 0.6 + snow * 0.55) * (1 - near ** 6 * 0.6);
     const flank = (path, side) => {
-      const facing = side ? evening : 1 - evening;
+      const facing = side ? Math.sqrt(evening) : (1 - evening) ** 2;
       const strength = facing * (0.5 - cover * 0.3 + snowcap * 0.55) * (1 - near * 3) * (1 - lost);
       const light = mix(palette.lit, "#ffffff", snowcap * day * 0.6);
       return fill(path, vertical(top, foot - 30, [alpha(light, strength), alpha(light, 0)]));
@@ -196,6 +160,7 @@ export function paintLand(ridges, moment, palette, { width, height }) {
     const shapes = [
       fill(body, vertical(lerp(top, foot, 0.12), foot, [crest, mix(crest, palette.haze, mist)])),
       flanks.map(flank),
+      farm && fill(farm.vines, alpha(palette.land[3], 0.26)),
       farm && fill(farm.lamp, glow("#ffb45e", (1 - day) * 0.3)),
       farm && fill(farm.windows, alpha("#ffd489", 1.15 - day)),
     ];
@@ -205,14 +170,11 @@ export function paintLand(ridges, moment, palette, { width, height }) {
       height * 0.05,
     );
     return [
-      layer(`ridge${index}`, shapes, { seed: 1, x: [[lerp(8, 72, near ** 1.4), 23]] }),
+      layer(`ridge${index}`, shapes, { seed: 1, x: [wave(lerp(8, 72, near ** 1.4), 23)] }),
       (index === 2 || index === 4) &&
         layer(`mist${index}`, [fill(bank, glow(palette.haze, 0.42 + fog * 0.5))], {
-          x: [
-            [width * 0.3, 31],
-            [wind * 120, 7],
-          ],
-          dim: [0.5, 17],
+          x: [wave(width * 0.3, 31), wave(wind * 120, 7)],
+          dim: wave(0.5, 17),
         }),
     ];
   });

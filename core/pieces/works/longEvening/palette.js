@@ -1,11 +1,11 @@
-import { byLight, glaze, mix } from "../../kit/colour.js";
+import { byLight, byWeather, glaze, mix } from "../../kit/colour.js";
 
 // `sky` runs from the zenith to the horizon, `land` from the farthest ridge to the nearest.
 const LIGHT = {
   night: {
-    sky: ["#050920", "#0c1840", "#1a3166", "#35568a"],
-    land: ["#24406f", "#182c58", "#0e1b3d", "#04081a"],
-    haze: "#41639a",
+    sky: ["#050920", "#0c1840", "#23407a", "#5478ab"],
+    land: ["#182e5c", "#152852", "#0e1b3d", "#04081a"],
+    haze: "#3c5e96",
     lit: "#8fabdc",
     cloud: "#1b2c58",
   },
@@ -39,47 +39,44 @@ const LIGHT = {
   },
 };
 
-const CLOUD = {
-  sky: ["#6f8299", "#9aa8b6", "#cdcfcb", "#f0e6cf"],
-  land: ["#93a2b0", "#69848f", "#42615f", "#1a2e2b"],
-  haze: "#d3d8d2",
-  lit: "#eeeae0",
-  cloud: "#7d8a9e",
-};
-const RAIN = {
-  sky: ["#34495a", "#55707d", "#86a0a2", "#b7c7bd"],
-  land: ["#7d989c", "#53787b", "#2d5351", "#0d2423"],
-  haze: "#adc2bc",
-  lit: "#9db2b3",
-  cloud: "#3c5161",
-};
-const SNOW = {
-  sky: ["#76849f", "#9ca8bd", "#c2c8d4", "#e2dee0"],
-  land: ["#aab5cb", "#94a3be", "#7486a6", "#3b4966"],
-  haze: "#f4f6fa",
-  lit: "#ffffff",
-  cloud: "#929db5",
-};
-const STORM = {
-  sky: ["#12162a", "#2b3249", "#5f6669", "#cdbd85"],
-  land: ["#525e6b", "#38464f", "#212f35", "#090f14"],
-  haze: "#8c9283",
-  lit: "#84867e",
-  cloud: "#161a2d",
+const WEATHER = {
+  cloud: {
+    sky: ["#6f8299", "#9aa8b6", "#cdcfcb", "#f0e6cf"],
+    land: ["#93a2b0", "#69848f", "#42615f", "#1a2e2b"],
+    haze: "#d3d8d2",
+    lit: "#eeeae0",
+    cloud: "#7d8a9e",
+  },
+  rain: {
+    sky: ["#34495a", "#55707d", "#86a0a2", "#b7c7bd"],
+    land: ["#5d7c86", "#476e73", "#2d5351", "#0d2423"],
+    haze: "#adc2bc",
+    lit: "#9db2b3",
+    cloud: "#3c5161",
+  },
+  snow: {
+    sky: ["#76849f", "#9ca8bd", "#c2c8d4", "#e2dee0"],
+    land: ["#aab5cb", "#94a3be", "#7486a6", "#3b4966"],
+    haze: "#f4f6fa",
+    lit: "#ffffff",
+    cloud: "#929db5",
+  },
+  storm: {
+    sky: ["#12162a", "#2b3249", "#5f6669", "#cdbd85"],
+    land: ["#525e6b", "#38464f", "#212f35", "#090f14"],
+    haze: "#8c9283",
+    lit: "#84867e",
+    cloud: "#161a2d",
+  },
 };
 
 export function paletteOf(moment) {
-  const { day, lowSun, cloud, rain, snow, storm, fog, warmth } = moment;
-  const clear = byLight(moment, LIGHT);
-  const dark = mix(LIGHT.night, "#04060f", 0.3);
-  const hold = 1 - lowSun * 0.42;
-  const coat = (palette, share) => [mix(palette, dark, (1 - day) * 0.76), share * hold];
-  const palette = glaze(
-    clear,
-    coat(CLOUD, cloud * 0.85),
-    coat(RAIN, rain),
-    coat(SNOW, snow),
-    coat(STORM, storm),
+  const { day, fog, warmth } = moment;
+  const palette = byWeather(
+    moment,
+    byLight(moment, LIGHT),
+    mix(LIGHT.night, "#04060f", 0.3),
+    WEATHER,
   );
   const veil = mix(palette.haze, mix("#59647a", "#e9e7e2", day), 0.55);
   return {

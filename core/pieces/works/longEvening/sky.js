@@ -3,7 +3,7 @@ import { distantLightning } from "../../kit/falling.js";
 import { brush, moonShape, spine } from "../../kit/figures.js";
 import { lerp, ramp, seeded, times } from "../../kit/numbers.js";
 import { blob, ellipse, join, rect } from "../../kit/paths.js";
-import { fill, glow, layer, vertical } from "../../kit/shapes.js";
+import { fill, glow, layer, vertical, wave } from "../../kit/shapes.js";
 import { horizonOf } from "./land.js";
 
 // Place across and down the sky, length, and the cover at which the cloud has formed.
@@ -61,12 +61,12 @@ export function paintSky({ stars, clouds, flock }, moment, palette, frame) {
   const { width } = frame;
   const horizon = horizonOf(frame);
   const placed = (across, altitude) => [
-    width * (0.5 + across * 0.26),
+    width * (0.5 + across * 0.29),
     horizon * (0.95 - 0.78 * Math.tanh(altitude / 30)) + ramp(0, -6, altitude) * 60,
   ];
   const sunAt = placed(sun.across, sun.altitude);
   const moonAt = placed(-sun.across * 0.6 + 0.55, 12 - sun.altitude * 0.35);
-  const open = 1 - ramp(0.3, 0.95, cover);
+  const open = 1 - ramp(0.2, 0.85, cover);
   const sunlight = ramp(-6, -2, sun.altitude) * Math.max(open, fog * 0.7);
   const moonlight = night * Math.max(open, 0.16);
   const disc = mix("#fffdf4", "#fff0c4", lowSun);
@@ -82,10 +82,7 @@ export function paintSky({ stars, clouds, flock }, moment, palette, frame) {
       return fill(path, vertical(path.bounds[1], path.bounds[3], colours));
     };
     return layer(`cloud${index}`, wisps.map(shade), {
-      x: [
-        [260, 53 + index * 7],
-        [wind * 150, 11],
-      ],
+      x: [wave(260, 53 + index * 7), wave(wind * 150, 11)],
     });
   };
 
@@ -103,7 +100,7 @@ export function paintSky({ stars, clouds, flock }, moment, palette, frame) {
     ]),
     stars.map((field, index) =>
       layer(`stars${index}`, [fill(field, alpha("#e8eeff", night * ramp(0.7, 0, cover)))], {
-        dim: [0.7, 2.3],
+        dim: wave(0.7, 2.3),
       }),
     ),
     layer(
@@ -114,10 +111,15 @@ export function paintSky({ stars, clouds, flock }, moment, palette, frame) {
     clouds.map(cloudLayer),
     layer(
       "flock",
-      [fill(flock, alpha(palette.land[3], ramp(0.3, 0.6, day) * (1 - rain) * open * 0.7))],
+      [
+        fill(
+          flock,
+          alpha(palette.land[3], ramp(0.3, 0.6, day) * (1 - rain) * (1 - fog) * open * 0.7),
+        ),
+      ],
       {
-        y: [[16, 4]],
-        turn: [[7, 5]],
+        y: [wave(16, 4)],
+        turn: [wave(7, 5)],
         pass: { every: 71, lasts: 52, by: [width * 0.8, -70], scatter: [120, 70], fade: 0.12 },
       },
     ),

@@ -1,6 +1,6 @@
 import { brush, spine } from "../../kit/figures.js";
 import { lerp, seeded, times, toward } from "../../kit/numbers.js";
-import { join, rect } from "../../kit/paths.js";
+import { blob, ellipse, join, rect } from "../../kit/paths.js";
 
 const corners = (x, y, wide, tall) => [
   [x, y],
@@ -48,7 +48,7 @@ export function formCourtyard({ width, height }) {
   const stairsFrom = door.x + door.wide / 2 + span * 0.12;
   const steps = Math.ceil((width - stairsFrom) / 58);
   const riser = Math.min(50, ((ground - wall.top) * 0.56) / steps);
-  const pool = ground + 62;
+  const pool = ground + 44;
   const ripple = () => {
     const near = random();
     const start = [random(-100, width), lerp(pool + 14, height, near)];
@@ -59,14 +59,25 @@ export function formCourtyard({ width, height }) {
     ]);
   };
 
+  const wavering = (left, right) => {
+    const rows = Math.round((height - pool) / 11);
+    const side = (x) =>
+      times(rows + 3, (row) => [
+        x + (row % 2 ? 1 : -1) * random(0.2, 1) * lerp(6, 50, row / rows),
+        pool + row * 11,
+      ]);
+    const [down, up] = [side(right), side(left).reverse()];
+    return blob([down[0], ...down, ...up, up[up.length - 1]]);
+  };
+
   return {
     ground,
     pool,
     wall,
     door,
     lowWallTop: ground - (ground - wall.top) * 0.52,
-    beams: times(span / 96 - 1, (index) =>
-      corners(wall.left + 96 * (index + 1), wall.top + 44, 22, 26),
+    beams: times(span / 170 + 1, (index) =>
+      corners(wall.left + 84 * (index + 1), wall.top + 40, 17, 15),
     ),
     steps: times(steps, (index) =>
       corners(stairsFrom + index * 58, ground - riser * (index + 1), 60, riser * (index + 1)),
@@ -77,11 +88,21 @@ export function formCourtyard({ width, height }) {
       [15, 186],
       [47, 96],
     ].map(([off, tall]) => ({ x: wall.left * 0.46 + off, tall: tall * (height / 1000) ** 0.5 })),
-    fronds: [
-      [282, 430],
-      [254, 380],
-    ].map(([heading, length]) =>
-      frond([width + 40, wall.top + 190], heading, length * (width / 1400) ** 0.5, random),
+    fronds: times(2, (index) =>
+      frond(
+        [width + 40, wall.top + 130 + height * 0.06],
+        284 - index * 30,
+        (470 - index * 50) * (width / 1500) ** 0.4,
+        random,
+      ),
+    ),
+    mirrored: {
+      lowWall: wavering(-60, wall.left + 40),
+      wall: wavering(wall.left, width + 60),
+      door: wavering(door.x - door.wide / 2, door.x + door.wide / 2),
+    },
+    stars: join(
+      times(46, () => ellipse([random(0, width), random(0, ground * 0.5)], random(0.9, 2.2))),
     ),
     ripples: times(3, () => join(times((width * (height - pool)) / 22000, ripple))),
     deck: rect(0, ground, width, pool - ground),

@@ -16,12 +16,16 @@ const bar = (centre, length, width, angle) =>
   );
 
 // Everything is placed on one slanting axis, as `[along it, off it]`.
+const HUB = [-130, -20];
 const DIALS = [
-  { at: [-130, -20], radius: 232, rise: 1, face: "chalk", inlay: "red", pattern: "half" },
-  { at: [285, 128], radius: 122, rise: 0.8, face: "black", inlay: "chalk", pattern: "bars" },
-  { at: [250, -205], radius: 74, rise: 1.2, face: "yellow", inlay: "black", pattern: "moon" },
-  { at: [-425, 210], radius: 48, rise: 0.9, face: "blue", inlay: "chalk", pattern: "half" },
-  { at: [690, 95], radius: 62, rise: 1, face: "red", inlay: "chalk", pattern: "moon", outer: true },
+  { at: HUB, radius: 232, rise: 1, face: "black", inlay: "red", pattern: "half" },
+  { at: HUB, radius: 182, rise: 0, face: "chalk", inlay: "blue", pattern: "quarter" },
+  { at: HUB, radius: 128, rise: 0, face: "chalk", inlay: "black", pattern: "rays" },
+  { at: HUB, radius: 58, rise: 0, face: "red", inlay: "yellow", pattern: "half" },
+  { at: [290, 142], radius: 116, rise: 0.8, face: "black", inlay: "chalk", pattern: "bars" },
+  { at: [250, -205], radius: 70, rise: 1.2, face: "yellow", inlay: "chalk", pattern: "half" },
+  { at: [-425, 190], radius: 44, rise: 0.9, face: "blue", inlay: "black", pattern: "half" },
+  { at: [690, 95], radius: 62, rise: 1, face: "red", inlay: "chalk", pattern: "rays", outer: true },
 ];
 const BLOCKS = [
   {
@@ -31,7 +35,7 @@ const BLOCKS = [
     outline: (c, a, reach) => bar(c, 1080 * reach, 11, a),
   },
   { at: [140, -10], rise: 0.3, colour: "chalk", outline: (c, a) => bar(c, 700, 15, a + 90) },
-  { at: [-70, 250], rise: 0.6, colour: "yellow", outline: (c, a) => arc(c, 128, a, a + 180) },
+  { at: [-110, 272], rise: 0.6, colour: "yellow", outline: (c, a) => arc(c, 120, a, a + 180) },
   {
     at: [365, -22],
     rise: 0.7,
@@ -55,16 +59,18 @@ const BLOCKS = [
 
 const PATTERNS = {
   half: (centre, radius) => [arc(centre, radius, 0, 180)],
-  moon: (centre, radius) => [arc(toward(centre, 0, radius * 0.46), radius * 0.34, 0, 360)],
+  quarter: (centre, radius) => [[centre, ...arc(centre, radius, 0, 92)]],
+  rays: (centre, radius) =>
+    times(30, (ray) => [
+      centre,
+      toward(centre, ray * 6, radius),
+      toward(centre, ray * 6 + 2, radius),
+    ]),
   bars: (centre, radius) =>
-    [-0.6, -0.3, 0, 0.3, 0.6].map((off) =>
-      bar(
-        toward(centre, 90, off * radius),
-        radius * 2 * Math.sqrt(0.7 - off ** 2),
-        radius * 0.1,
-        0,
-      ),
-    ),
+    times(11, (index) => {
+      const off = (index - 5) * 0.15;
+      return bar(toward(centre, 90, off * radius), radius * 2 * Math.sqrt(0.76 - off ** 2), 4, 0);
+    }),
 };
 
 export function formRelief({ width, height }) {
@@ -74,7 +80,7 @@ export function formRelief({ width, height }) {
   const middle = [width / 2, height / 2];
   const place = ([along, off]) => toward(toward(middle, axis, along), axis + 90, off);
   const fits = ({ outer }) => !outer || long > 1.55;
-  const hub = place(DIALS[0].at);
+  const hub = place(HUB);
 
   return {
     field: bar(place([1140, 0]), 2000, 3000, axis),
