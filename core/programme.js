@@ -79,12 +79,13 @@ function exhibitionCue({ admin }, usual) {
   return { reason: "exhibition", playlistId, anchor };
 }
 
-/** Where a cue is on its timeline: `{ artworks, stays, index, positionMs }`. */
+/** Where a cue is on its timeline: `{ artworks, stays, index, positionMs, startedAt }`. */
 export function placeOf(state, cue, now) {
   const timeline = timelineOf(state, cue);
-  // A wall whose clock is a little behind must not open on the end of the last work.
-  const elapsed = Math.max(0, (cue.pausedAt ?? now) - cue.anchor);
-  return { ...timeline, ...locate(timeline.stays, elapsed) };
+  // A wall whose clock is a little behind a command must not show the end of the work before.
+  const at = cue.pausedAt ?? Math.max(now, cue.since ?? 0);
+  const { index, positionMs } = locate(timeline.stays, at - cue.anchor);
+  return { ...timeline, index, positionMs, startedAt: at - positionMs };
 }
 
 function earliestAfter(now, instants) {
@@ -106,10 +107,9 @@ export function programmeAt(state, now, { unreachableSince = null } = {}) {
   const cue = exhibitionAt !== null && now >= exhibitionAt ? exhibitionCue(state, usual) : usual;
   if (!cue) return { ...HOLDING, changesAt: earliestAfter(now, changes) };
 
-  const { artworks, stays, index, positionMs } = placeOf(state, cue, now);
+  const { artworks, stays, index, positionMs, startedAt } = placeOf(state, cue, now);
   const artwork = artworks[index];
   const paused = Boolean(cue.pausedAt);
-  const startedAt = Math.max(cue.anchor, cue.pausedAt ?? now) - positionMs;
   return {
     reason: cue.reason,
     playlistId: cue.playlistId ?? null,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY, SECOND } from "../../core/clock.js";
 import { isPending } from "../../core/commands.js";
-import { eventually } from "../../test/screens/sockets.js";
+import { until } from "../../test/screens/sockets.js";
 import {
   command,
   connectWall,
@@ -22,13 +22,13 @@ const read = async (id) => (await ann.api.get(`/commands/${id}`)).body;
 const commandsSentTo = (wall) => wall.messages.filter(({ type }) => type === "command");
 
 const ended = (id) =>
-  eventually(async () => {
+  until(async () => {
     const stored = await read(id);
     return !isPending(stored) && `${stored.state} ${stored.error}`;
   });
 
 const storedCommands = (wall, count) =>
-  eventually(async () => {
+  until(async () => {
     const sql = "SELECT id, state FROM commands WHERE player_id = $1 ORDER BY ordinal";
     const rows = await t.db.rows(sql, [wall.id]);
     return rows.length === count && rows;

@@ -5,7 +5,7 @@ import { WebSocket } from "ws";
 const PATIENCE_MS = 15_000;
 
 /** Resolves to the first truthy result of `read`, which is asked until it gives one. */
-export async function eventually(read) {
+export async function until(read) {
   const deadline = performance.now() + PATIENCE_MS;
   for (;;) {
     const result = await read();
@@ -25,11 +25,11 @@ export async function openSocket(server, path) {
     messages,
     closeCode: null,
     send: (message) => socket.send(JSON.stringify(message)),
-    closed: () => eventually(() => peer.closeCode),
+    closed: () => until(() => peer.closeCode),
 
     /** The first message of a type, not taken before, that `matches`. */
     async take(type, matches = () => true) {
-      const message = await eventually(() =>
+      const message = await until(() =>
         messages.find((each) => each.type === type && !taken.has(each) && matches(each)),
       );
       taken.add(message);

@@ -1,7 +1,7 @@
 // Displays that speak the protocol by hand, so that a test decides what they answer and when.
 import assert from "node:assert/strict";
 import { programmeAt } from "../../core/programme.js";
-import { eventually, openSocket } from "./sockets.js";
+import { until, openSocket } from "./sockets.js";
 
 export const TELEVISION = {
   model: "Test television",
@@ -22,7 +22,7 @@ export async function connectWall(server, device, { acks = true, ...hello } = {}
     device,
     acks,
     state: null,
-    stateWhere: (matches) => eventually(() => wall.state && matches(wall.state) && wall.state),
+    stateWhere: (matches) => until(() => wall.state && matches(wall.state) && wall.state),
     programme: () => programmeAt(wall.state, server.clock.now()),
 
     /** Resolves once the server has read all that was sent before. */
@@ -53,7 +53,7 @@ export async function pairWall(server, account, { name, acks, tz, ...description
 }
 
 export const playerWhere = (account, wall, matches) =>
-  eventually(async () => {
+  until(async () => {
     const { status, body } = await account.api.get(wall.path);
     return status === 200 && matches(body) && body;
   });
