@@ -1,1 +1,1 @@
-export function addDownloads(_server) {}
+export { addRenewalRoutes as addDownloads } from "../renewal/routes.js";
