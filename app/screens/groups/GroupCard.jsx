@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Card from "../../components/Card";
 import Icon from "../../components/Icon";
-import StatusDot from "../../components/StatusDot";
 import Text from "../../components/Text";
 import { useScheduleWords } from "../schedules/useScheduleWords";
 import { PlayerPicture } from "../screens/PlayerRow";
 import { dotted } from "../screens/playerStatus";
+import StatusLine from "../screens/StatusLine";
 import { useMinute } from "../screens/useMinute";
 import styles from "./GroupCard.styles";
 import { groupTone, onlineLine } from "./groupStatus";
@@ -28,12 +28,10 @@ export default function GroupCard({ group, entries, onPress }) {
       <View style={styles.line}>
         <View style={styles.words}>
           <Text variant="label">{group.name}</Text>
-          <View style={styles.line}>
-            <StatusDot tone={groupTone(group)} />
-            <Text variant="caption" tone="secondary" style={styles.status}>
-              {dotted(onlineLine(group, t), words.onNow(entries, now))}
-            </Text>
-          </View>
+          <StatusLine
+            tone={groupTone(group)}
+            text={dotted(onlineLine(group, t), words.onNow(entries, now))}
+          />
         </View>
         <Icon name="chevron-forward" tone="secondary" />
       </View>

@@ -7,5 +7,4 @@ export default StyleSheet.create({
   picture: { flex: 1, maxWidth: "50%", aspectRatio: 16 / 10, borderRadius: radii.picture },
   line: { flexDirection: "row", alignItems: "center", gap: 6 },
   words: { flex: 1, gap: 2 },
-  status: { flexShrink: 1 },
 });

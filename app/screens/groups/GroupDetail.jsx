@@ -64,6 +64,7 @@ export default function GroupDetail({ navigation, route }) {
     <QueryView query={query} skeleton={<Skeleton picture />}>
       {(group) => (
         <Overview
+          key={group.id}
           group={group}
           members={rows}
           onChangeMembers={() => navigation.navigate("GroupEditor", { id })}

@@ -21,7 +21,7 @@ export default function GroupRemote({ group, member }) {
 
   const remote = { ...shown, ready: online && group.onlineCount > 0, send };
   return (
-    <RemotePanel player={member} remote={remote} offlineMessage={t("groups.allOffline")}>
+    <RemotePanel player={member} remote={remote} forGroup>
       <GroupOutcome {...commands} />
     </RemotePanel>
   );

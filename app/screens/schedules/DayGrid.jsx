@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,7 +5,7 @@ import { timeOf } from "../../../core/schedule.js";
 import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import Touchable from "../../components/Touchable";
-import { colors, space } from "../../theme";
+import { space } from "../../theme";
 import { dotted } from "../screens/playerStatus";
 import { freeSlotIn } from "./dayBlocks";
 import styles from "./grid.styles";
@@ -65,20 +64,14 @@ export default function DayGrid({ own, inherited, nowMinute, onAdd, onEdit }) {
       style={[styles.block, placeOf(block, DAY_SCALE)]}
     >
       <BlockPicture entry={block.entry} />
-      <LinearGradient
-        colors={[colors.scrim, colors.scrim, "transparent"]}
-        locations={[0, 0.35, 0.9]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
-        style={styles.caption}
-      >
-        <Text variant="label" numberOfLines={1}>
+      <View style={styles.caption}>
+        <Text variant="chip" numberOfLines={1} style={styles.captionName}>
           {block.entry.playlistName}
         </Text>
         <Text variant="caption" tabular>
           {words.hours(timesOf(block))}
         </Text>
-      </LinearGradient>
+      </View>
     </Touchable>
   );
 

@@ -7,8 +7,8 @@ import Section from "../../components/Section";
 import Skeleton from "../../components/Skeleton";
 import { useSchedules } from "../../hooks/useSchedules";
 import { useScreensMutation } from "../../hooks/useScreensMutation";
+import { phoneZone } from "./scheduleWords";
 import { useScheduleWords } from "./useScheduleWords";
-import { phoneZone } from "./useTimetable";
 
 async function deleteAll(api, entries) {
   for (const { id } of entries) await deleteSchedule(api, id);

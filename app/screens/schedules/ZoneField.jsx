@@ -16,9 +16,8 @@ import { useDebounced } from "../../hooks/useDebounced";
 import { useFormat } from "../../hooks/useFormat";
 import { dotted } from "../screens/playerStatus";
 import { useMinute } from "../screens/useMinute";
-import { zoneCity } from "./scheduleWords";
+import { phoneZone, zoneCity } from "./scheduleWords";
 import { useScheduleWords } from "./useScheduleWords";
-import { phoneZone } from "./useTimetable";
 
 // People know their city better than its zone, so zones are found through the cities in them.
 function ZoneChoices({ value, suggested, onChoose }) {

@@ -23,7 +23,15 @@ export default StyleSheet.create({
   hour: { ...across, borderTopWidth: 1, borderColor: colors.hairline },
   freeHour: { alignItems: "flex-end", justifyContent: "center", paddingRight: space.md },
   pressedHour: { backgroundColor: colors.accentWash },
-  caption: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.xs },
+  caption: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    backgroundColor: colors.scrim,
+  },
+  captionName: { flex: 1 },
   captionBehind: {
     position: "absolute",
     left: space.md,

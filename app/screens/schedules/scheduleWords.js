@@ -6,6 +6,8 @@ import { dotted } from "../screens/playerStatus";
 // Browsers still report these zones by names that their cities have given up.
 const RENAMED = { Calcutta: "Kolkata", Kiev: "Kyiv", Saigon: "Ho Chi Minh", Rangoon: "Yangon" };
 
+export const phoneZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** "America/New_York" is "New York". */
 export function zoneCity(tz) {
   const city = tz.split("/").pop().replace(/_/g, " ");

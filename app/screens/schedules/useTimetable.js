@@ -2,8 +2,7 @@ import { useGroup } from "../../hooks/useGroups";
 import { usePlayer } from "../../hooks/usePlayers";
 import { usePlaylists } from "../../hooks/usePlaylists";
 import { useSchedules } from "../../hooks/useSchedules";
-
-export const phoneZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+import { phoneZone } from "./scheduleWords";
 
 // The screen's own zone, unless all that is scheduled keeps to another.
 function zoneInView(target, entries) {

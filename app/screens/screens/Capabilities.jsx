@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import Card from "../../components/Card";
 import FactGrid from "../../components/FactGrid";
 import Section from "../../components/Section";
 import DeviceAdminRow from "../deviceAdmin/DeviceAdminRow";
@@ -27,7 +28,9 @@ export default function Capabilities({ player }) {
       {can(player, "groups") && <MembershipRow player={player} />}
       <DeviceAdminRow player={player} />
       {can(player, "offline") && <OfflineReadiness player={player} />}
-      <FactGrid facts={facts} />
+      <Card>
+        <FactGrid facts={facts} />
+      </Card>
     </Section>
   );
 }

@@ -2,16 +2,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { programmeAt } from "../../../core/programme.js";
 import ProgressBar from "../../components/ProgressBar";
-import StatusDot from "../../components/StatusDot";
 import Text from "../../components/Text";
 import Transport from "../../components/Transport";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFormat } from "../../hooks/useFormat";
 import { useInSight } from "../../hooks/useInSight";
 import { useNow } from "../../hooks/useNow";
-import styles from "./NowShowing.styles";
 import { order } from "./orders";
 import { dotted, isOnline, statusLine, statusTone } from "./playerStatus";
+import styles from "./ScreenDetail.styles";
+import StatusLine from "./StatusLine";
 import WallMirror from "./WallMirror";
 
 const PROGRESS_STEP_MS = 250;
@@ -23,8 +23,8 @@ function shownStatus(player, programme) {
   return programme.paused ? "paused" : "playing";
 }
 
-/** The mirror of a wall with its title, status, progress and transport. */
-export default function NowShowing({ player, remote }) {
+/** The mirror of a wall with its title, status, progress and transport. `named` says which wall. */
+export default function NowShowing({ player, remote, named }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(useInSight() ? PROGRESS_STEP_MS : null);
@@ -36,7 +36,7 @@ export default function NowShowing({ player, remote }) {
   useAnnouncement(status);
 
   function line() {
-    if (!isOnline(player)) return statusLine(player, { t, format, now });
+    if (!isOnline(player)) return statusLine(player, { t, format, now }).text;
     if (remote.sendingContent) return t("screens.sending");
     if (!playlistId) return status;
     const playlist = state.playlists[playlistId].name;
@@ -44,18 +44,25 @@ export default function NowShowing({ player, remote }) {
   }
 
   return (
-    <View style={styles.stack}>
+    <View style={styles.nowShowing}>
       <WallMirror state={state} programme={programme} live={remote.ready} />
       <View>
-        <Text variant={artwork ? "workTitle" : "heading"} centered numberOfLines={2}>
+        {/* One line, so that the transport stays under the thumb from work to work. */}
+        <Text
+          variant={artwork ? "workTitle" : "heading"}
+          centered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          style={artwork && styles.workTitle}
+        >
           {artwork?.title ?? t("screens.nothingShowing")}
         </Text>
-        <View style={styles.status}>
-          <StatusDot tone={statusTone(player)} />
-          <Text variant="caption" tone="secondary" tabular style={styles.statusText}>
-            {line()}
-          </Text>
-        </View>
+        <StatusLine
+          centered
+          tone={statusTone(player)}
+          text={dotted(named && player.name, line())}
+        />
       </View>
       {artwork && (
         <>

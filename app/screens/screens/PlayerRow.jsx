@@ -3,7 +3,8 @@ import ArtworkPicture from "../../components/ArtworkPicture";
 import Row from "../../components/Row";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
-import { isOnline, statusLine, statusTone } from "./playerStatus";
+import { isOnline, statusLine } from "./playerStatus";
+import StatusLine from "./StatusLine";
 
 export function PlayerPicture({ player, style }) {
   return (
@@ -22,12 +23,8 @@ export default function PlayerRow({ player, ...row }) {
   const format = useFormat();
   const now = useNow();
   return (
-    <Row
-      leading={<PlayerPicture player={player} />}
-      title={player.name}
-      subtitle={statusLine(player, { t, format, now })}
-      dot={statusTone(player)}
-      {...row}
-    />
+    <Row leading={<PlayerPicture player={player} />} title={player.name} {...row}>
+      <StatusLine {...statusLine(player, { t, format, now })} />
+    </Row>
   );
 }

@@ -11,19 +11,23 @@ import { useMinute } from "./useMinute";
 import WhyThisPlays from "./WhyThisPlays";
 
 /** What a screen and a group share: the mirror, the transport, the reason and the content. */
-export default function RemotePanel({ player, remote, offlineMessage, children }) {
+export default function RemotePanel({ player, remote, forGroup, children }) {
   const { t } = useTranslation();
   const online = useOnline();
   const hasAccess = hasViewingAccess(useAccount(), useMinute());
 
   return (
     <>
-      <NowShowing player={player} remote={remote} />
+      <NowShowing player={player} remote={remote} named={forGroup} />
       <Section>
         {children}
         <NeedsInternet />
         {online && !remote.ready && (
-          <Notice tone="secondary" icon="power-outline" message={offlineMessage} />
+          <Notice
+            tone="secondary"
+            icon="power-outline"
+            message={forGroup ? t("groups.allOffline") : t("screens.isOffline")}
+          />
         )}
         {hasAccess ? (
           <>

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import QueryView from "../../components/QueryView";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
@@ -11,11 +10,10 @@ import ScreenSettings from "./ScreenSettings";
 import { useScreenRemote } from "./useScreenRemote";
 
 function Controls({ player }) {
-  const { t } = useTranslation();
   const remote = useScreenRemote(player);
   return (
     <>
-      <RemotePanel player={player} remote={remote} offlineMessage={t("screens.isOffline")} />
+      <RemotePanel player={player} remote={remote} />
       <FitAndRotation player={player} remote={remote} />
       <Capabilities player={player} />
       <ScreenSettings player={player} />

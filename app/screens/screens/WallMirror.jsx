@@ -1,3 +1,4 @@
+import { decode } from "blurhash";
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +12,12 @@ import { usePieceInputs } from "../../hooks/usePieceInputs";
 import { motion } from "../../theme";
 import MirrorVideo from "./MirrorVideo";
 import styles from "./WallMirror.styles";
+
+/** The light that a picture throws on the wall below it. */
+function lightOf(blurhash) {
+  const [red, green, blue] = decode(blurhash, 2, 2).slice(-4);
+  return { boxShadow: `0 26px 48px -14px rgba(${red}, ${green}, ${blue}, 0.3)` };
+}
 
 function MirroredPiece({ programme, state, moving }) {
   const inputs = usePieceInputs({ place: state.place });
@@ -49,6 +56,8 @@ export default function WallMirror({ state, programme, live }) {
   const inSight = useInSight();
   const reducedMotion = useReducedMotion();
   const { artwork } = programme;
+  const placeholder = live ? artwork?.placeholder : null;
+  const light = placeholder ? lightOf(placeholder) : null;
   const Work = artwork?.type === "realtime" ? MirroredPiece : MirroredVideo;
 
   return (
@@ -56,7 +65,7 @@ export default function WallMirror({ state, programme, live }) {
       accessible
       role="img"
       aria-label={t("screens.mirror", { name: state.name })}
-      style={styles.bezel}
+      style={[styles.bezel, light]}
     >
       <View style={[styles.panel, !artwork && styles.blank, !live && styles.dimmed]}>
         {artwork ? (

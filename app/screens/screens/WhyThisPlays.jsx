@@ -1,9 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { canResumeSchedule, cueAt, nextScheduleChange } from "../../../core/programme.js";
+import { offsetAt } from "../../../core/scheduleZones.js";
 import Button from "../../components/Button";
 import Row from "../../components/Row";
+import { phoneZone } from "../schedules/scheduleWords";
 import { useScheduleWords } from "../schedules/useScheduleWords";
 import { order } from "./orders";
+import { dotted } from "./playerStatus";
 import styles from "./ScreenDetail.styles";
 import { useMinute } from "./useMinute";
 
@@ -25,22 +28,20 @@ export default function WhyThisPlays({ player, remote }) {
 
   const reason = cueAt(state, now)?.reason ?? "holding";
   const change = nextScheduleChange(state, now);
+  const tz = player.tz ?? state.schedules[0].tz;
+  const elsewhere = offsetAt(tz, now) !== offsetAt(phoneZone(), now);
 
-  function whatComesNext() {
-    if (!change) return null;
-    const time = words.moment(change.at, player.tz ?? state.schedules[0].tz, now);
-    if (!change.entry) return t("screens.next.scheduleEnds", { time });
-    return t("screens.next.playlist", {
-      playlist: state.playlists[change.entry.playlistId].name,
-      time,
-    });
+  function whatComesNext({ at, entry }) {
+    const time = words.moment(at, tz, now);
+    if (!entry) return t("screens.next.scheduleEnds", { time });
+    return t("screens.next.playlist", { playlist: state.playlists[entry.playlistId].name, time });
   }
 
   return (
     <Row
       icon={ICONS[reason]}
       title={t(`screens.why.${reason}`, { group: player.groupName })}
-      subtitle={whatComesNext()}
+      subtitle={change && dotted(whatComesNext(change), elsewhere && words.zone(tz))}
     >
       {canResumeSchedule(state, now) && (
         <Button

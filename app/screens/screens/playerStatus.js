@@ -9,12 +9,19 @@ export function statusTone({ status }) {
   return { offline: "muted", error: "danger" }[status] ?? "online";
 }
 
-/** A screen's line in a list: its status, what it shows, and when it was last seen. */
+/** A screen's StatusLine: its status, what it shows, and when it was last seen. */
 export function statusLine(player, { t, format, now }) {
+  const tone = statusTone(player);
   const status = t(`screens.status.${player.status}`);
   if (!isOnline(player)) {
-    return dotted(status, t("screens.seen", { ago: format.ago(player.lastSeen, now) }));
+    return {
+      tone,
+      text: dotted(status, t("screens.seen", { ago: format.ago(player.lastSeen, now) })),
+    };
   }
+
+  const title = player.nowPlayingArtwork?.title;
+  const text = player.status === "playing" && title ? title : dotted(status, title);
   // A connected screen reports every few seconds.
-  return dotted(status, player.nowPlayingArtwork?.title, t("common.justNow"));
+  return { tone, text, aside: t("common.justNow") };
 }
