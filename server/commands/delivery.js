@@ -44,13 +44,15 @@ export function createDelivery(server, { presence, states, changes, tellApps }) 
   /** Resolves to whether the wall is known to show the stored state. */
   async function carry(connection, command, { deadline, firstPlan, planAgain }) {
     if (command.state === "queued") {
-      if (clock.now() >= deadline) return finish(command, NOT_DELIVERED).then(() => true);
       if (!(await claim(command.id))) return true;
       command.state = "sent";
     }
     const plan = firstPlan?.readAt > connection.movedAt ? firstPlan : await planAgain();
-    const step = connection.closed ? null : plan.stepFor(command);
-    if (!step) return finish(command, NOT_DELIVERED).then(() => true);
+    const step = plan.stepFor(command);
+    if (!step || connection.closed || clock.now() >= deadline) {
+      await finish(command, NOT_DELIVERED);
+      return true;
+    }
 
     const outcome = await exchange(connection, command.id, step.message, deadline - clock.now());
     await finish(command, outcome, { connectionId: connection.id, ...step.changes });

@@ -6,6 +6,7 @@ import { requireAdminToken } from "../deviceAdmin/guard.js";
 import { ApiError, found } from "../errors/index.js";
 import { ownsGroup } from "../groups/queries.js";
 import { findPlayer, ownsPlaylists } from "../players/queries.js";
+import { batchRecord, commandRecord } from "../players/records.js";
 import { findCommand, listBatch } from "./queries.js";
 
 export function addCommandRoutes(server, dispatch) {
@@ -35,6 +36,7 @@ export function addCommandRoutes(server, dispatch) {
       method: "POST",
       path: "/players/:id/commands",
       summary: "Send a screen a command, and wait up to a second for its ack",
+      response: commandRecord,
       access,
       body: commandInput,
       errors: ["player_offline", "capability_missing", "artwork_locked", "pin_required"],
@@ -53,7 +55,13 @@ export function addCommandRoutes(server, dispatch) {
   );
 
   route(
-    { method: "GET", path: "/commands/:id", summary: "Get a command", access },
+    {
+      method: "GET",
+      path: "/commands/:id",
+      summary: "Get a command",
+      response: commandRecord,
+      access,
+    },
     async ({ account, params }) => found(await findCommand(db, account.id, params.id)),
   );
 
@@ -62,6 +70,7 @@ export function addCommandRoutes(server, dispatch) {
       method: "POST",
       path: "/groups/:id/commands",
       summary: "Send a group's screens a command, and get one result for each",
+      response: batchRecord,
       access,
       body: groupCommandInput,
       errors: ["artwork_locked"],
@@ -80,6 +89,7 @@ export function addCommandRoutes(server, dispatch) {
       method: "GET",
       path: "/groups/:id/commands/:batchId",
       summary: "Get the results of a group's command",
+      response: batchRecord,
       access,
     },
     async ({ account, params }) => {

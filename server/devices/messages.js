@@ -3,6 +3,7 @@ import { z } from "zod";
 import { CAPABILITIES } from "../../core/players.js";
 import { isTimeZone } from "../../core/scheduleZones.js";
 
+export const REPORTED_STATUSES = ["online", "playing", "paused", "error"];
 const MAX_STORED_WORKS = 5000;
 
 // PostgreSQL stores neither a NUL nor half of a surrogate pair.
@@ -51,7 +52,7 @@ export const displayMessage = z.discriminatedUnion("type", [
   }),
   z.object({
     type: z.literal("status"),
-    status: z.enum(["online", "playing", "paused", "error"]),
+    status: z.enum(REPORTED_STATUSES),
     nowPlaying: ignoredIfWrong(artworkId),
     storage: ignoredIfWrong(storageReport),
   }),

@@ -2,6 +2,7 @@ import { MINUTE } from "../../core/clock.js";
 import { clientAddress } from "../http/clientAddress.js";
 import { createRateLimit } from "../limits/rateLimit.js";
 import { currentCodes } from "../pairing/codes.js";
+import { deviceRecord } from "../players/records.js";
 import { randomToken } from "../tokens.js";
 import { deviceInput } from "./messages.js";
 import { insertDevice } from "./queries.js";
@@ -18,6 +19,7 @@ export function addDeviceRoutes(server) {
       method: "POST",
       path: "/devices",
       summary: "Register a display and get its pairing code",
+      response: deviceRecord,
       access: "public",
       body: deviceInput,
       status: 201,

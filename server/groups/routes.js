@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { groupInput } from "../../core/players.js";
 import { ApiError, found } from "../errors/index.js";
-import { pageQuery, toPage } from "../http/paging.js";
+import { pageOf, pageQuery, toPage } from "../http/paging.js";
 import { presentPlayer } from "../players/present.js";
 import { lockOwner } from "../players/queries.js";
+import { groupRecord } from "../players/records.js";
 import { setMembers } from "./members.js";
 import * as groups from "./queries.js";
 
@@ -33,7 +34,14 @@ export function addGroupRoutes(server) {
     });
 
   route(
-    { method: "GET", path: "/groups", summary: "List groups", access, query: pageQuery(z.int()) },
+    {
+      method: "GET",
+      path: "/groups",
+      summary: "List groups",
+      response: pageOf(groupRecord),
+      access,
+      query: pageQuery(z.int()),
+    },
     async ({ account, query: { cursor, limit } }) => {
       const rows = await groups.listGroups(db, account.id, { after: cursor, limit: limit + 1 });
       return toPage(rows, limit, (row) => row.ordinal, await presenterFor(rows));
@@ -45,6 +53,7 @@ export function addGroupRoutes(server) {
       method: "POST",
       path: "/groups",
       summary: "Create a group",
+      response: groupRecord,
       access,
       body: groupInput,
       status: 201,
@@ -64,7 +73,7 @@ export function addGroupRoutes(server) {
   );
 
   route(
-    { method: "GET", path: "/groups/:id", summary: "Get a group", access },
+    { method: "GET", path: "/groups/:id", summary: "Get a group", response: groupRecord, access },
     ({ account, params }) => describeGroup(account.id, params.id),
   );
 
@@ -73,6 +82,7 @@ export function addGroupRoutes(server) {
       method: "PATCH",
       path: "/groups/:id",
       summary: "Rename a group or change its members",
+      response: groupRecord,
       access,
       body: groupInput.partial(),
       errors: ["capability_missing"],

@@ -4,6 +4,7 @@ import { playerName } from "../../core/players.js";
 import { ApiError } from "../errors/index.js";
 import { createLockout } from "../limits/lockout.js";
 import { describePlayer } from "../players/present.js";
+import { playerDetailRecord } from "../players/records.js";
 import { pair } from "./pair.js";
 
 const pairingInput = z.object({
@@ -29,6 +30,7 @@ export function addPairingRoutes(server) {
       method: "POST",
       path: "/pairing",
       summary: "Pair the screen that shows a code",
+      response: playerDetailRecord,
       access: "screens",
       body: pairingInput,
       errors: ["code_unknown", "code_expired", "code_taken", "pairing_locked", "screen_limit"],

@@ -4,7 +4,7 @@ import { cityById } from "../cities/cities.js";
 import { requireAdminToken } from "../deviceAdmin/guard.js";
 import { ApiError, found } from "../errors/index.js";
 import { announceScreens } from "../events/bus.js";
-import { MAX_PAGE_SIZE, pageQuery, toPage } from "../http/paging.js";
+import { MAX_PAGE_SIZE, pageOf, pageQuery, toPage } from "../http/paging.js";
 import { describePlayer, presentPlayer } from "./present.js";
 import {
   deletePlayer,
@@ -14,6 +14,7 @@ import {
   ownsPlaylists,
   updatePlayer,
 } from "./queries.js";
+import { playerDetailRecord, playerRecord } from "./records.js";
 
 const listQuery = pageQuery(z.int()).extend({
   groupId: z.guid().optional(),
@@ -42,7 +43,14 @@ export function addPlayerRoutes(server) {
   const access = "screens";
 
   route(
-    { method: "GET", path: "/players", summary: "List screens", access, query: listQuery },
+    {
+      method: "GET",
+      path: "/players",
+      summary: "List screens",
+      response: pageOf(playerRecord),
+      access,
+      query: listQuery,
+    },
     async ({ account, query: { cursor, limit, ...filters } }) => {
       const rows = await listPlayers(db, account.id, {
         ...filters,
@@ -59,7 +67,13 @@ export function addPlayerRoutes(server) {
   );
 
   route(
-    { method: "GET", path: "/players/:id", summary: "Get a screen with its state", access },
+    {
+      method: "GET",
+      path: "/players/:id",
+      summary: "Get a screen with its state",
+      response: playerDetailRecord,
+      access,
+    },
     ({ account, params }) => describePlayer(server, account.id, params.id),
   );
 
@@ -68,6 +82,7 @@ export function addPlayerRoutes(server) {
       method: "PATCH",
       path: "/players/:id",
       summary: "Change a screen's name, sound, label, city or stored playlists",
+      response: playerDetailRecord,
       access,
       body: playerChanges,
       errors: ["capability_missing"],

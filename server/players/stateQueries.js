@@ -46,7 +46,7 @@ const stateSql = (condition) => `
       json_agg(ARRAY[p.id::text, p.device_id::text, p.name]) AS screens
     FROM players p JOIN devices d ON d.id = p.device_id ${ADMIN_SETTINGS}
     WHERE ${condition}
-    GROUP BY 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14
+    GROUP BY 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14 ORDER BY min(p.ordinal)
   ), owners AS (
     SELECT id, locale, tiers, viewing_access_until AS "viewingAccessUntil",
       json_build_object('screens', can_screens) AS access

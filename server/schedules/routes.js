@@ -6,9 +6,10 @@ import {
   splitAtMidnight,
 } from "../../core/scheduleInput.js";
 import { found } from "../errors/index.js";
-import { pageQuery, toPage } from "../http/paging.js";
+import { pageOf, pageQuery, toPage } from "../http/paging.js";
 import { parseInput } from "../http/route.js";
 import { lockOwner } from "../players/queries.js";
+import { savedScheduleRecord, scheduleRecord } from "../players/records.js";
 import { removeEntry, saveEntries } from "./edit.js";
 import { findSchedule, listSchedules, presentSchedule } from "./queries.js";
 
@@ -43,6 +44,7 @@ export function addScheduleRoutes(server) {
       method: "GET",
       path: "/schedules",
       summary: "List schedule entries",
+      response: pageOf(scheduleRecord),
       access,
       query: listQuery,
     },
@@ -58,6 +60,7 @@ export function addScheduleRoutes(server) {
       method: "POST",
       path: "/schedules",
       summary: "Add a schedule entry",
+      response: savedScheduleRecord,
       access,
       body: scheduleDraft.extend(maySplit),
       status: 201,
@@ -71,6 +74,7 @@ export function addScheduleRoutes(server) {
       method: "PATCH",
       path: "/schedules/:id",
       summary: "Change a schedule entry",
+      response: savedScheduleRecord,
       access,
       body: scheduleChanges.extend(maySplit),
       errors,
