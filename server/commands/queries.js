@@ -1,6 +1,6 @@
 import { DAY } from "../../core/clock.js";
 import { capabilityFor, COMMAND_TIMEOUT_MS } from "../../core/commands.js";
-import { columnsOf, lockedIds } from "../players/bulkSql.js";
+import { arrayAt, columnsOf, lockedIds, rowsOf } from "../players/bulkSql.js";
 
 const PENDING = "c.state IN ('queued', 'sent')";
 const COLUMNS = "c.id, c.player_id, c.kind, c.payload, c.state, c.error, c.created_at";
@@ -76,11 +76,10 @@ export async function storeOutcomes(db, outcomes) {
   const rows = await db.rows(
     `WITH ended AS (
        UPDATE commands c SET state = o.state, error = o.error
-       FROM unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::text[], $5::text[], $6::text[],
-           $7::integer[], $8::jsonb[])
+       FROM ${rowsOf("uuid", "uuid", "uuid", "text", "text", "text", "integer", "jsonb")}
          AS o (id, player_id, connection_id, state, error, fit, rotation, playback)
        WHERE c.id = o.id AND c.state NOT IN ('acked', 'failed', 'expired')
-         AND o.player_id = ANY(${lockedIds("players", "id = ANY($2)")})
+         AND o.player_id = ANY(${lockedIds("players", `id = ANY(${arrayAt(2, "uuid")})`)})
          AND (o.state <> 'acked'
            OR o.connection_id = (SELECT connection_id FROM devices WHERE id = c.device_id))
        RETURNING o.*

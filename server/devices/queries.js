@@ -1,5 +1,5 @@
 import { DAY } from "../../core/clock.js";
-import { columnsOf, lockedIds } from "../players/bulkSql.js";
+import { arrayAt, columnsOf, lockedIds, rowsOf } from "../players/bulkSql.js";
 import { hashToken } from "../tokens.js";
 
 export const insertDevice = (db, { token, model, osType, osVersion, capabilities }, now) =>
@@ -14,7 +14,7 @@ export const findDevicesByToken = (db, tokens) =>
   db.rows(
     `SELECT d.id, d.tz, d.os_version, d.capabilities,
        p.id AS player_id, p.owner_id, p.city_id, p.created_at AS paired_at
-     FROM unnest($1::bytea[]) WITH ORDINALITY AS asked (token_hash, place)
+     FROM ${rowsOf("bytea")} WITH ORDINALITY AS asked (token_hash, place)
      LEFT JOIN devices d USING (token_hash) LEFT JOIN players p ON p.device_id = d.id
      ORDER BY place`,
     [tokens.map(hashToken)],
@@ -36,10 +36,9 @@ export async function storePresence(db, nodeId, reports) {
        node_id = CASE WHEN r.status <> 'offline' THEN $8::uuid END,
        connection_id = r.connection_id, status = r.status, now_playing = r.now_playing,
        last_seen = r.last_seen, offline_until = coalesce(r.offline_until, d.offline_until)
-     FROM unnest($1::uuid[], $2::uuid[], $3::boolean[], $4::text[], $5::uuid[],
-         $6::timestamptz[], $7::timestamptz[])
+     FROM ${rowsOf("uuid", "uuid", "boolean", "text", "uuid", "timestamptz", "timestamptz")}
        AS r (id, connection_id, claims, status, now_playing, last_seen, offline_until)
-     WHERE d.id = ANY(${lockedIds("devices", "id = ANY($1)")}) AND d.id = r.id
+     WHERE d.id = r.id AND r.id = ANY(${lockedIds("devices", `id = ANY(${arrayAt(1, "uuid")})`)})
        AND (r.claims OR d.connection_id = r.connection_id)
      RETURNING d.connection_id`,
     [...columnsOf(reports, ...keys), nodeId],

@@ -1,4 +1,4 @@
-import { columnsOf, lockedIds } from "./bulkSql.js";
+import { arrayAt, columnsOf, lockedIds } from "./bulkSql.js";
 import {
   ADMIN_SETTINGS,
   SHOWED_DELETED_PLAYLIST,
@@ -12,8 +12,9 @@ const SCOPES = {
   groupId: "p.group_id = $1",
   playerId: "p.id = $1",
   playerIds: "p.id = ANY($1)",
-  deviceIds: "p.device_id = ANY($1)",
-  playerAndGroupOf: "(p.id = $1 OR p.group_id = (SELECT group_id FROM players WHERE id = $1))",
+  deviceIds: `p.device_id = ANY(${arrayAt(1, "uuid")})`,
+  playerAndGroupOf: `p.id = ANY($1::uuid || ARRAY(
+    SELECT id FROM players WHERE group_id = (SELECT group_id FROM players WHERE id = $1)))`,
   playlistId: SHOWS_PLAYLIST,
   deletedPlaylistId: SHOWED_DELETED_PLAYLIST,
   artworkId: SHOWS_ARTWORK,
