@@ -1,9 +1,10 @@
 import { render } from "preact";
-import { clockOf } from "../core/clock.js";
+import { MINUTE, clockOf } from "../core/clock.js";
 import { chooseLanguage } from "../core/languages.js";
 import Wall from "./components/Wall.jsx";
 import { describeBrowser } from "./describeBrowser.js";
 import { keepAwake, keepPageStored, offerFullScreen } from "./kiosk.js";
+import { isScriptMissing } from "./lazily.js";
 import { startPlayer } from "./player/startPlayer.js";
 import { createStage } from "./stage/createStage.js";
 import { openRecordStore } from "./storage/recordStore.js";
@@ -17,7 +18,6 @@ const storageName = `oriel-display:${new URLSearchParams(location.search).get("s
 
 const stageElement = Object.assign(document.createElement("div"), { className: "stage" });
 let view = { stageElement, artwork: null, covered: false };
-let hasShown = false;
 
 function update(changes) {
   if (Object.keys(changes).every((key) => changes[key] === view[key])) return;
@@ -25,12 +25,12 @@ function update(changes) {
   const { locale } = view.state;
   const language = chooseLanguage(locale ? [locale] : [...navigator.languages]);
   document.documentElement.lang = language;
-  hasShown ||= view.showing;
-  render(<Wall {...view} language={hasShown ? language : null} />, document.querySelector("main"));
+  render(<Wall {...view} language={language} />, document.querySelector("main"));
 }
 
 keepAwake();
 offerFullScreen();
+clock.every(MINUTE, () => isScriptMissing() && view.connected && location.reload());
 startPlayer({
   serverUrl: location.origin,
   device: describeBrowser({ canStore }),

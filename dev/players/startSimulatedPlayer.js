@@ -8,7 +8,7 @@ import {
   createSimulatedStore,
 } from "./simulatedParts.js";
 
-export const SIMULATED_DEVICE = {
+const SIMULATED_DEVICE = {
   model: "Simulated display",
   osType: "generic",
   osVersion: "1.0",

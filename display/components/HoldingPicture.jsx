@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef } from "preact/hooks";
-import { useTranslation } from "../useTranslation.js";
+import { useTranslation } from "../hooks/useTranslation.js";
 import { paintGlitter, paintNight } from "./paintNocturne.js";
 import "./HoldingPicture.css";
 

@@ -38,8 +38,7 @@
   color: var(--amber);
   font-size: 10.5vmin;
   font-weight: 600;
-  /* Inter's serifed I, so that it is never read as an l or a 1. */
-  font-feature-settings: "cv08", "tnum";
+  font-variant-numeric: tabular-nums;
   letter-spacing: 0.08em;
   line-height: 1.1;
   text-shadow: 0 0 5vmin rgb(255 170 0 / 25%);

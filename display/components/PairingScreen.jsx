@@ -1,14 +1,14 @@
-import { formatPairingCode, pairingLink } from "../../core/pairingCode.js";
-import { useTranslation } from "../useTranslation.js";
+import { formatPairingCode } from "../../core/pairingCode.js";
+import { useTranslation } from "../hooks/useTranslation.js";
 import QrCode from "./QrCode.jsx";
 import "./PairingScreen.css";
 
 /** `code` is null while the server is out of reach, since no code would work then. */
-export default function PairingScreen({ code }) {
+export default function PairingScreen({ code, qr }) {
   const t = useTranslation();
   return (
     <div className="pairing">
-      {code && <QrCode text={pairingLink(code)} label={t("display.qrCode")} />}
+      {code && <QrCode drawing={qr} label={t("display.qrCode")} />}
       <div className="pairing-words" aria-live="polite">
         <p className="pairing-name">{t("display.name")}</p>
         {code ? (

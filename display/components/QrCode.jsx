@@ -1,15 +1,7 @@
-import { useEffect, useState } from "preact/hooks";
-
 const QUIET_ZONE = 3;
 
-export default function QrCode({ text, label }) {
-  const [drawing, setDrawing] = useState(null);
-
-  useEffect(() => {
-    // A paired wall never needs the encoder, so it is fetched apart.
-    import("./drawQr.js").then(({ drawQr }) => setDrawing(drawQr(text)));
-  }, [text]);
-
+/** An empty white card until there is a `drawing`, so that nothing moves when it comes. */
+export default function QrCode({ drawing, label }) {
   const side = (drawing?.size ?? 0) + 2 * QUIET_ZONE;
   return (
     <svg

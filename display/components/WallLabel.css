@@ -1,29 +1,24 @@
 .label {
   position: absolute;
-  inset: auto 0 0;
-  padding: 22vmin 6vmin 5.5vmin;
-  /* Keeps white letters legible on a white work. */
-  background: linear-gradient(
-    to top,
-    rgb(0 0 0 / 66%),
-    rgb(0 0 0 / 56%) 24%,
-    rgb(0 0 0 / 40%) 44%,
-    rgb(0 0 0 / 18%) 66%,
-    rgb(0 0 0 / 5%) 85%,
-    rgb(0 0 0 / 0%)
-  );
+  bottom: 5vmin;
+  left: 5vmin;
+  max-width: calc(100% - 17vmin);
+  padding: 2.2vmin 3.4vmin 2.6vmin;
+  border-radius: 1.6vmin;
+  /* Dark enough for white letters on a white work, and no larger than the words. */
+  background: rgb(0 0 0 / 64%);
   opacity: 0;
   overflow-wrap: anywhere;
   animation: visit 8s ease-in-out;
 }
 
 .label h1 {
-  font: 500 6.6vmin / 1.1 var(--serif);
+  font: 500 5.8vmin / 1.1 var(--serif);
 }
 
 .label p {
   margin-top: 0.8vmin;
-  font-size: 2.8vmin;
+  font-size: 2.6vmin;
 }
 
 .label span + span::before {

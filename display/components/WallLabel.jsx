@@ -1,4 +1,4 @@
-import { useTranslation } from "../useTranslation.js";
+import { useTranslation } from "../hooks/useTranslation.js";
 import "./WallLabel.css";
 
 /** Shows for a few seconds from when it is mounted. */

@@ -1,4 +1,4 @@
-import { useTranslation } from "../useTranslation.js";
+import { useTranslation } from "../hooks/useTranslation.js";
 import "./WallLabel.css";
 
 /** Tells whoever has just paired the screen that it worked, and what comes next. */

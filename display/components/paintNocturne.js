@@ -21,7 +21,7 @@ function compose(canvas, seed) {
     width,
     height,
     unit: Math.min(width, height) / 100,
-    horizon: Math.round(height * (portrait ? 0.76 : 0.72)),
+    horizon: Math.round(height * (portrait ? 0.83 : 0.79)),
     moon: { x: width * (portrait ? 0.7 : 0.76), y: height * (portrait ? 0.11 : 0.19) },
   };
 }

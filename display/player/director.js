@@ -26,6 +26,7 @@ export function createDirector({ time, library, sources, weather }) {
     const { unreachableSince } = contact;
     if (!library || unreachableSince === null) return state;
     if (now - unreachableSince < BRIEF_OUTAGE_MS) return state;
+    if (Object.values(state.artworks).every(library.holds)) return state;
     const stored = narrowedTo(state, library.holds);
     return programmeAt(stored, now, contact).artwork ? stored : state;
   }

@@ -40,6 +40,7 @@ export async function openLibrary({ files, api, clock }) {
 
   /** Drops what is no longer needed, oldest first, then what is needed later than `artwork`. */
   async function makeRoom(artwork, bytes) {
+    if (bytes <= 0) return false;
     const order = wanted.map(({ sha256 }) => sha256);
     const needed = new Set(order);
     const unneeded = [...held.values()].filter((file) => !needed.has(file.sha256));

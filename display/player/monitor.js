@@ -1,7 +1,7 @@
 import { SECOND } from "../../core/clock.js";
 import { playedBetween } from "../../core/plays.js";
 
-export const STALL_MS = 10 * SECOND;
+const STALL_MS = 10 * SECOND;
 // Long enough for a film of one frame a second, or a hiccup, to still count as playing.
 const FRAME_GAP_MS = 2 * SECOND;
 
@@ -20,7 +20,9 @@ export function createMonitor({ stage, clock, onPlayed }) {
   function follow(sample) {
     const sameWork = sample.artwork && sample.artwork.id === last.artwork?.id;
     const inView = !sample.hidden && !last.hidden;
-    const ms = sameWork && inView ? playedMs(last, sample) : 0;
+    // A stuck film is dragged after its timeline by seeks, which are not playback.
+    const unbroken = sample.unbrokenSince === last.unbrokenSince;
+    const ms = sameWork && inView && unbroken ? playedMs(last, sample) : 0;
     if (ms > 0 && sample.frames !== last.frames) frameAt = healthyAt = sample.elapsed;
     if (ms > 0 && sample.elapsed - frameAt < FRAME_GAP_MS) onPlayed(sample.artwork, ms);
   }

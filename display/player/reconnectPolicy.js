@@ -10,8 +10,8 @@ export function reconnectOptions() {
   return {
     minReconnectionDelay: between(150, 400),
     reconnectionDelayGrowFactor: 1.25,
-    // With the timeout, at most 25 s pass between the network's return and the next try.
-    maxReconnectionDelay: between(8 * SECOND, 15 * SECOND),
+    // With the timeout and a browser's own delay, a screen is back within 30 s of its network.
+    maxReconnectionDelay: between(7 * SECOND, 13 * SECOND),
     connectionTimeout: 10 * SECOND,
     // The server sends everything on connect, and an old ack or status would only mislead it.
     maxEnqueuedMessages: 0,

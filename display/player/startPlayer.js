@@ -59,16 +59,16 @@ export async function startPlayer(parts) {
   }
 
   function adopt(next) {
-    if (next.playerId !== state.playerId) {
+    const isRetired = state.playerId && state.playerId !== next.playerId;
+    if (isRetired || !next.playerId) {
       plays.reset();
       memory.set("weather", null);
-      // Works without a remembered state may be this very Player's, after a loss of its records.
-      if (state.playerId || !next.playerId) library?.clear();
+      library?.clear();
     }
     state = { ...BLANK_STATE, ...next };
+    library?.want(storingOrder(state, time.now()));
     tick();
     memory.set("state", state);
-    library?.want(storingOrder(state, time.now()));
   }
 
   function receiveState(next) {
@@ -124,7 +124,12 @@ export async function startPlayer(parts) {
   const cancelReporting = clock.every(REPORT_EVERY_MS, () => {
     if (unreachableSince === null) plays.report();
   });
-  host?.attach(() => ({ identity: memory.get("identity"), showing, admin: state.admin }));
+  host?.attach(() => ({
+    identity: memory.get("identity"),
+    connected: unreachableSince === null,
+    showing,
+    admin: state.admin,
+  }));
 
   return {
     save,

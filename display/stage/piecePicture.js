@@ -1,3 +1,5 @@
+import { lazily } from "../lazily.js";
+
 const nothing = () => {};
 
 async function openThumbnail(element, { posterUrl, thumbUrl }) {
@@ -14,7 +16,7 @@ async function openThumbnail(element, { posterUrl, thumbUrl }) {
 
 /** A real-time piece, or its thumbnail if it is newer than this display. */
 export async function openPiece(element, firstCue, signal) {
-  const { knowsPiece, mountPiece } = await import("../pieces/mountPiece.js");
+  const { knowsPiece, mountPiece } = await lazily(import("../pieces/mountPiece.js"));
   if (signal.aborted) throw signal.reason;
   const pieceId = firstCue.artwork.mediaKey;
   if (!knowsPiece(pieceId)) return openThumbnail(element, firstCue.artwork);

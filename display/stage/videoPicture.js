@@ -5,6 +5,7 @@ const PAUSED_SEEK_BEYOND_MS = 80;
 const IN_STEP_MS = 10;
 const CATCH_UP_MS = 600;
 const MAX_RATE_CHANGE = 0.12;
+const LONGEST_LEAD_MS = 3 * SECOND;
 const LAST_MOMENT_MS = SECOND;
 
 const clamp = (value, limit) => Math.max(-limit, Math.min(limit, value));
@@ -48,6 +49,7 @@ export async function openVideo(element, firstCue, signal) {
   const { durationMs, hasAudio } = firstCue.artwork;
   let soundRefused = false;
   let seekTakesMs = 0;
+  let unbrokenSince = performance.now();
 
   element.addEventListener("click", () => (soundRefused = false));
 
@@ -68,8 +70,12 @@ export async function openVideo(element, firstCue, signal) {
   }
 
   function seek(positionMs) {
-    const began = performance.now();
-    video.onseeked = () => (seekTakesMs = performance.now() - began);
+    unbrokenSince = performance.now();
+    video.onseeked = () => {
+      video.onseeked = null;
+      seekTakesMs = Math.min(performance.now() - unbrokenSince, LONGEST_LEAD_MS);
+      unbrokenSince = performance.now();
+    };
     video.currentTime = (positionMs % durationMs) / SECOND;
   }
 
@@ -107,6 +113,7 @@ export async function openVideo(element, firstCue, signal) {
     progress: () => ({
       positionMs: video.currentTime * SECOND,
       frames: video.getVideoPlaybackQuality().totalVideoFrames,
+      unbrokenSince,
       broken: video.error !== null,
     }),
   };

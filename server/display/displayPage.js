@@ -9,6 +9,8 @@ const NAMED_BY_CONTENT = /-[A-Z0-9]{8}\.\w+$/;
 function setHeaders(response, file) {
   const isFixed = NAMED_BY_CONTENT.test(basename(file));
   response.setHeader("Cache-Control", isFixed ? "public, max-age=31536000, immutable" : "no-cache");
+  // Lets the service worker answer for the address as people type it, with no final slash.
+  response.setHeader("Service-Worker-Allowed", "/display");
 }
 
 /** Serves what `npm run build` made. */

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { buildDisplay } from "../../../display/build.js";
+import { eventually } from "./eventually.js";
 
 const VIEWPORT = { width: 480, height: 270 };
 const POLL = { polling: 50 };
@@ -43,6 +44,25 @@ export function wallOn(page) {
     /** The Player, as the owner's app gets it. */
     record: async () => (await wall.owner.api.get(`/players/${wall.player.id}`)).body,
 
+    reports: (status, artwork) =>
+      eventually(async () => {
+        const record = await wall.record();
+        assert.equal(record.status, status);
+        if (artwork) assert.equal(record.nowPlaying, artwork.id);
+      }),
+
+    /** Waits until the wall says that it holds just these works, and has stored its own page. */
+    async holds(works) {
+      const ids = new Set(works.map(({ id }) => id));
+      await eventually(async () => {
+        assert.deepEqual(new Set((await wall.record()).storage?.artworkIds), ids);
+      });
+      await page.waitForFunction(() => navigator.serviceWorker.controller, null, POLL);
+    },
+
+    send: (content) =>
+      wall.command("setContent", { ["title" in content ? "artworkId" : "playlistId"]: content.id }),
+
     async command(kind, payload = {}) {
       const path = `/players/${wall.player.id}/commands`;
       let { body } = await wall.owner.api.post(path, { kind, payload });
@@ -63,6 +83,12 @@ export function wallOn(page) {
         return looks.add(picture?.currentTime ?? picture?.innerHTML).size > 3;
       };
       await page.waitForFunction(hasMoved, seen, POLL);
+    },
+
+    /** Moves the page's clock, which `page.clock.install()` took over, along with the server's. */
+    async skip(ms, serverClock) {
+      await serverClock.jump(ms);
+      await page.clock.fastForward(ms);
     },
 
     async showsHoldingPicture() {

@@ -1,5 +1,6 @@
 import { createContext } from "preact";
 import { useContext, useEffect, useState } from "preact/hooks";
+import { lazily } from "../lazily.js";
 
 /** Null until the first picture is up, so that the picture never waits for words. */
 export const Language = createContext(null);
@@ -11,7 +12,7 @@ export function useTranslation() {
   useEffect(() => {
     if (!language) return undefined;
     let current = true;
-    import("./translator.js")
+    lazily(import("./translator.js"))
       .then(({ translatorFor }) => translatorFor(language))
       .then((translate) => current && setWords({ t: translate }));
     return () => {

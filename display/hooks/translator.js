@@ -1,7 +1,7 @@
 import { createInstance } from "i18next";
-import { DEFAULT_LANGUAGE } from "../core/languages.js";
+import { DEFAULT_LANGUAGE } from "../../core/languages.js";
 
-const stringsIn = async (language) => import(`../locales/${language}/display.json`);
+const stringsIn = async (language) => import(`../../locales/${language}/display.json`);
 
 export async function translatorFor(language) {
   const strings = await stringsIn(language).catch(() => stringsIn(DEFAULT_LANGUAGE));
