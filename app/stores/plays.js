@@ -36,7 +36,7 @@ export function createPlays({ api, clock, time, session, connection }) {
   async function report() {
     save();
     const userId = signedInId();
-    if (!userId) return;
+    if (!store.getState()[userId]) return;
     const send = (body) =>
       signedInId() === userId ? api.post("/plays", body) : Promise.reject(new Error("Signed out"));
     // Whatever is not acknowledged stays in the counter for the next report.

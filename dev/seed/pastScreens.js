@@ -1,14 +1,16 @@
-import { randomBytes, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
+import { insertDevice } from "../../server/devices/queries.js";
+import { insertPlayer } from "../../server/players/queries.js";
+
+const TELEVISION = { model: "Sample", osType: "generic", osVersion: "1", capabilities: [] };
 
 /** A screen that was paired at some earlier time, with the counter under which it reports. */
 export async function addPastScreen(db, accountId, pairedAt) {
-  const { id } = await db.row(
-    `WITH device AS (
-       INSERT INTO devices (token_hash, model, os_type, os_version, capabilities, last_seen)
-       VALUES ($1, 'Sample', 'generic', '1', '{}', $3) RETURNING id)
-     INSERT INTO players (device_id, owner_id, name, created_at)
-     SELECT id, $2, 'Sample', $3 FROM device RETURNING id`,
-    [randomBytes(32), accountId, new Date(pairedAt)],
+  const device = await insertDevice(db, { ...TELEVISION, token: randomUUID() }, pairedAt);
+  const { id } = await insertPlayer(
+    db,
+    { deviceId: device.id, ownerId: accountId, name: "Sample" },
+    pairedAt,
   );
   return { accountId, playerId: id, counterId: randomUUID() };
 }

@@ -47,3 +47,21 @@ CREATE TABLE unsettled_seconds (
   seconds bigint NOT NULL,
   PRIMARY KEY (month, account_id, artwork_id)
 );
+
+-- The furthest that an account's access has ever reached, on phones and on walls. Taking access
+-- away leaves these alone, since what was played offline before then is reported later.
+ALTER TABLE users ADD held_phones_until timestamptz, ADD held_walls_until timestamptz;
+
+CREATE FUNCTION remember_held_access() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF NEW.can_view THEN
+    NEW.held_phones_until = greatest(NEW.held_phones_until, NEW.viewing_access_until);
+  END IF;
+  IF NEW.can_screens THEN
+    NEW.held_walls_until = greatest(NEW.held_walls_until, NEW.viewing_access_until);
+  END IF;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER remember_held_access BEFORE INSERT OR UPDATE ON users
+  FOR EACH ROW EXECUTE FUNCTION remember_held_access();

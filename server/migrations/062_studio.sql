@@ -1,4 +1,6 @@
 ALTER TABLE artworks
+  -- Tiers in which it was live before, whose holders may still report plays of it.
+  ADD past_tiers text[] NOT NULL DEFAULT '{}',
   ADD withdrawn_by_artist boolean NOT NULL DEFAULT false,
   ADD resubmitted_at timestamptz;
 

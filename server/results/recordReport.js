@@ -11,13 +11,17 @@ import {
   totalsAround,
 } from "./reportQueries.js";
 
+// Bounds a report's work, should a reporter start a new counter every time.
+const MAX_STORED_TOTALS = 20_000;
+
 const distinct = (totals, field) => [...new Set(totals.map((total) => total[field]))];
 
 async function believable(db, reporter, totals, now) {
   const works = await countableWorkIds(db, reporter, distinct(totals, "artworkId"));
-  const [firstDay, today] = [utcDay(reporter.createdAt), utcDay(now)];
+  const firstDay = utcDay(reporter.createdAt);
+  const lastDay = utcDay(Math.min(now, reporter.heldUntil ?? 0));
   return totals.filter(
-    ({ artworkId, day }) => works.has(artworkId) && day >= firstDay && day <= today,
+    ({ artworkId, day }) => works.has(artworkId) && day >= firstDay && day <= lastDay,
   );
 }
 
@@ -36,7 +40,10 @@ export async function recordReport(db, { accountId, playerId, counterId, totals 
     );
     if (!(await holdsCounter(tx, accountId, counterId))) throw new ApiError("counter_taken");
 
-    const stored = await totalsAround(tx, { ...source, days: distinct(reported, "day") });
+    const days = distinct(reported, "day");
+    const stored = await totalsAround(tx, { ...source, days, limit: MAX_STORED_TOTALS });
+    if (stored.length === MAX_STORED_TOTALS) throw new ApiError("too_large");
+
     const raised = raisedTotals(stored, reported);
     if (raised.length === 0) return;
     await storeTotals(tx, raised);

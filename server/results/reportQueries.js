@@ -2,7 +2,8 @@
 export const findReporter = (db, { accountId, playerId }) =>
   db.row(
     `SELECT coalesce(p.id, u.id) AS id, p.id IS NOT NULL AS on_wall, u.artist_id, u.held_tiers,
-       coalesce(p.created_at, u.created_at) AS created_at
+       coalesce(p.created_at, u.created_at) AS created_at,
+       CASE WHEN p.id IS NULL THEN u.held_phones_until ELSE u.held_walls_until END AS held_until
      FROM users u LEFT JOIN players p ON p.id = $2 AND p.owner_id = u.id
      WHERE u.id = $1 AND p.id IS NOT DISTINCT FROM $2`,
     [accountId, playerId],
@@ -22,7 +23,7 @@ export async function holdsCounter(db, accountId, counterId) {
 export async function countableWorkIds(db, { heldTiers, artistId }, artworkIds) {
   const works = await db.rows(
     `SELECT id FROM artworks
-     WHERE id = ANY($1) AND first_live_at IS NOT NULL AND access_tier = ANY($2)
+     WHERE id = ANY($1) AND first_live_at IS NOT NULL AND (past_tiers || access_tier) && $2
        AND artist_id IS DISTINCT FROM $3`,
     [artworkIds, heldTiers, artistId],
   );
@@ -33,12 +34,13 @@ export async function countableWorkIds(db, { heldTiers, artistId }, artworkIds) 
  * Every total that shares one of these days' 24 hours with this counter's. A screen that was
  * paired again may have kept its counter, whose earlier totals stay with the earlier screen.
  */
-export const totalsAround = (db, { reporterId, counterId, days }) =>
+export const totalsAround = (db, { reporterId, counterId, days, limit }) =>
   db.rows(
     `SELECT counter_id, day, artwork_id, reporter_id, on_wall, plays, seconds FROM play_totals
      WHERE day = ANY($3) AND reporter_id = ANY($1::uuid || ARRAY(
-       SELECT DISTINCT reporter_id FROM play_totals WHERE counter_id = $2 AND day = ANY($3)))`,
-    [reporterId, counterId, days],
+       SELECT DISTINCT reporter_id FROM play_totals WHERE counter_id = $2 AND day = ANY($3)))
+     LIMIT $4`,
+    [reporterId, counterId, days, limit],
   );
 
 export const storeTotals = (db, totals) =>

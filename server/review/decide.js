@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { findWork } from "../catalogue/queries.js";
 import { listFirst, lockReview, storeReview } from "./queries.js";
 
@@ -10,6 +11,12 @@ export const DECISIONS = {
 };
 
 const anyOf = new Intl.ListFormat("en", { type: "disjunction" });
+
+export function readWorkId(text) {
+  const { data: id } = z.guid().safeParse(text.trim());
+  if (!id) throw new Error("Give the work's id, which `review` and `list works` show.");
+  return id;
+}
 
 export async function decide(db, id, { decision, reason }, now) {
   const { status, from, explained } = DECISIONS[decision];

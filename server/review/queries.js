@@ -21,3 +21,10 @@ export async function storeReview(tx, id, { status, reason = null, byArtist = fa
 
 export const listFirst = (tx, id) =>
   tx.run("UPDATE artworks SET ordinal = DEFAULT WHERE id = $1", [id]);
+
+export const rememberTier = (tx, id) =>
+  tx.run(
+    `UPDATE artworks SET past_tiers = past_tiers || access_tier
+     WHERE id = $1 AND first_live_at IS NOT NULL`,
+    [id],
+  );

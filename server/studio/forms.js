@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { found } from "../errors/index.js";
 
+export const isScripted = (request) => request.accepts(["html", "json"]) === "json";
 export const artistOf = (response) => response.locals.account.artistId;
 export const idOf = (request) => found(z.guid().toLowerCase().safeParse(request.params.id).data);
 
@@ -36,7 +37,7 @@ export function refusePassword(error) {
  */
 export function handleForm(show, act) {
   return async (request, response) => {
-    const scripted = request.accepts(["html", "json"]) === "json";
+    const scripted = isScripted(request);
     try {
       const location = await act(request, response);
       if (scripted) response.json({ location });

@@ -1,9 +1,8 @@
 import { Argument } from "commander";
-import { z } from "zod";
 import { utcDay } from "../../../core/plays.js";
 import { presentOwnWork } from "../../results/present.js";
 import { listWaitingWorks } from "../../results/queries.js";
-import { decide, DECISIONS } from "../../review/decide.js";
+import { decide, DECISIONS, readWorkId } from "../../review/decide.js";
 import { mailDecision } from "../../studio/mailArtist.js";
 import { formatTable } from "../table.js";
 
@@ -46,11 +45,13 @@ export const command = {
 
   async run(services, { args: [decision, id = ""], options }) {
     if (!decision) return listWaiting(services);
-    if (!z.guid().safeParse(id.trim()).success) {
-      throw new Error("Give the work's id, which `review` lists.");
-    }
     const reason = options.reason?.trim() || null;
-    const work = await decide(services.db, id.trim(), { decision, reason }, services.clock.now());
+    const work = await decide(
+      services.db,
+      readWorkId(id),
+      { decision, reason },
+      services.clock.now(),
+    );
     return {
       json: presentOwnWork(work, services),
       text: formatTable(

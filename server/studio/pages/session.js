@@ -3,7 +3,7 @@ import { signInInput } from "../../../core/accounts.js";
 import { DAY } from "../../../core/clock.js";
 import { checkCredentials } from "../../accounts/credentials.js";
 import { endSession, findSessionAccount, startSession } from "../../accounts/sessions.js";
-import { handleForm, Refusal, refusePassword } from "../forms.js";
+import { handleForm, isScripted, Refusal, refusePassword } from "../forms.js";
 import { render, speakTo } from "../render.js";
 
 /** Signing in and out. Only a signed-in artist gets past it. */
@@ -13,7 +13,7 @@ export function sessionPages(studio) {
   // With this prefix, browsers let no other host of the domain set the cookie.
   const name = `${secure ? "__Host-" : ""}oriel_studio`;
   const cookie = { httpOnly: true, sameSite: "lax", secure };
-  const tokenOf = (request) => String(request.cookies[name]);
+  const tokenOf = ({ cookies }) => (typeof cookies[name] === "string" ? cookies[name] : "");
 
   async function identify(request, response, next) {
     const account = await findSessionAccount(db, tokenOf(request), clock.now());
@@ -41,13 +41,18 @@ export function sessionPages(studio) {
     response.clearCookie(name, cookie).redirect(303, "/studio/sign-in");
   }
 
+  function requireArtist(request, response, next) {
+    const { account, t } = response.locals;
+    if (account) next();
+    else if (isScripted(request))
+      response.status(401).json({ errors: { form: t("studio.invalid.signedOut") } });
+    else response.redirect(303, "/studio/sign-in");
+  }
+
   return Router()
     .use(identify)
     .get("/sign-in", show)
     .post("/sign-in", handleForm(show, signIn))
     .post("/sign-out", signOut)
-    .use((_request, response, next) => {
-      if (response.locals.account) next();
-      else response.redirect(303, "/studio/sign-in");
-    });
+    .use(requireArtist);
 }

@@ -1,10 +1,9 @@
 import { Router } from "express";
-import { z } from "zod";
 import { DAY, HOUR } from "../../../core/clock.js";
 import { findArtist } from "../../catalogue/artists.js";
+import { WORK_TEXT_LIMITS, workText } from "../../catalogue/workText.js";
 import { found } from "../../errors/index.js";
 import { createRateLimit } from "../../limits/rateLimit.js";
-import { tidyName } from "../../text.js";
 import { choicesOf, WORK_LANGUAGES } from "../choices.js";
 import { artistOf, handleForm, idOf, readForm, Refusal } from "../forms.js";
 import { render } from "../render.js";
@@ -13,19 +12,10 @@ import { findSubmission, listSubmissions } from "../submissions.js";
 import { MAX_UPLOAD_BYTES } from "../uploadFiles.js";
 import { listUploads } from "../uploadQueries.js";
 
-const LIMITS = { title: 200, description: 5000, file: MAX_UPLOAD_BYTES };
+const LIMITS = { ...WORK_TEXT_LIMITS, file: MAX_UPLOAD_BYTES };
 const UPLOADS_PER_DAY = { name: "studio uploads", max: 100, windowMs: DAY };
 // Long enough to watch the longest work through.
 const WATCH_LINK_MS = 5 * HOUR;
-
-const withoutControls = (text) => text.replace(/[^\P{Cc}\n\t]/gu, "");
-const typed = z.string("required").overwrite(withoutControls);
-
-const workText = z.object({
-  title: typed.overwrite(tidyName).min(1, "required").max(LIMITS.title, "tooLong"),
-  description: typed.trim().max(LIMITS.description, "tooLong").default(""),
-  sourceLang: typed.regex(/^[a-z]{2,3}(-[A-Z][a-z]{3})?(-[A-Z]{2}|-\d{3})?$/, "required"),
-});
 
 export function workPages(studio) {
   const { db, clock, media, files } = studio;

@@ -80,7 +80,7 @@ h1.title {
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 8px 32px;
+  gap: 8px clamp(0px, 6vw - 20px, 32px);
   margin-bottom: clamp(24px, 5vw, 48px);
   padding: 16px 0;
   border-bottom: 1px solid var(--hairline);
@@ -89,8 +89,12 @@ h1.title {
 .brand {
   display: flex;
   align-items: center;
-  gap: 4px;
   min-height: 44px;
+  margin-left: -12px;
+}
+
+.masthead form {
+  margin-right: -14px;
 }
 
 .masthead nav {

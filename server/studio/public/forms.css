@@ -19,6 +19,13 @@
   font: inherit;
 }
 
+.field select {
+  padding-right: 40px;
+  appearance: none;
+  background: var(--surface) url("chevron.svg") right 14px center no-repeat;
+  text-overflow: ellipsis;
+}
+
 .field textarea {
   resize: vertical;
 }

@@ -9,6 +9,7 @@
 
 .entrance > :is(header, .quiet) {
   text-align: center;
+  text-wrap: balance;
 }
 
 .works {

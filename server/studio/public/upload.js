@@ -4,7 +4,6 @@ const form = document.querySelector("form[data-upload]");
 const drop = form.querySelector(".drop");
 const picker = form.elements.file;
 const sending = form.querySelector("[data-sending]");
-const submit = form.querySelector("button.main");
 
 const number = (value, options) => value.toLocaleString(document.documentElement.lang, options);
 const warnBeforeLeaving = (event) => event.preventDefault();
@@ -36,8 +35,8 @@ function showProgress(share) {
 
 function setBusy(busy) {
   sending.hidden = !busy;
-  submit.disabled = busy;
-  picker.disabled = busy;
+  if (busy) sending.scrollIntoView({ block: "nearest" });
+  for (const control of form.elements) control.disabled = busy && !sending.contains(control);
   window.onbeforeunload = busy ? warnBeforeLeaving : null;
 }
 
