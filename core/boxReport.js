@@ -13,27 +13,25 @@ export const openFault = ([newest]) => (newest?.endedAt === null ? newest : null
 
 const instant = z.int().min(0).max(Date.UTC(9999, 0));
 
+export const updateSchema = z.object({
+  version: versionSchema,
+  phase: z.enum([...UPDATE_STEPS, "done", "failed"]),
+  progress: z.number().min(0).max(1),
+  reason: z.enum(["download", "signature", "install", "rolledBack", "interrupted"]).nullable(),
+  at: instant,
+});
+
+export const faultSchema = z.object({
+  kind: z.enum(["crashed", "frozen", "stalled"]),
+  at: instant,
+  endedAt: instant.nullable(),
+  restarts: z.int().min(0),
+});
+
 /** All that a supervisor has to say. Each report replaces the last, so repeats are harmless. */
 export const boxReportSchema = z.object({
-  version: versionSchema,
+  version: z.string().regex(/^[\w.+-]{1,32}$/),
   hasKey: z.boolean(),
-  update: z
-    .object({
-      version: versionSchema,
-      phase: z.enum([...UPDATE_STEPS, "done", "failed"]),
-      progress: z.number().min(0).max(1),
-      reason: z.enum(["download", "signature", "install", "rolledBack", "interrupted"]).nullable(),
-      at: instant,
-    })
-    .nullable(),
-  faults: z
-    .array(
-      z.object({
-        kind: z.enum(["crashed", "frozen", "stalled"]),
-        at: instant,
-        endedAt: instant.nullable(),
-        restarts: z.int().min(0),
-      }),
-    )
-    .max(FAULTS_KEPT),
+  update: updateSchema.nullable(),
+  faults: z.array(faultSchema).max(FAULTS_KEPT),
 });

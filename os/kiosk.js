@@ -1,9 +1,5 @@
-import { SECOND } from "../core/clock.js";
+import { startTrial } from "./trial.js";
 import { watchBrowser } from "./watchdog.js";
-
-// Time for the old page to send its ack before it is closed.
-const HANDOVER_MS = SECOND;
-export const TRIAL_MS = 3 * SECOND;
 
 /**
  * Runs one watched browser at a time. Its pictures and faults go to `recovery`, except while
@@ -16,6 +12,7 @@ export function createKiosk({ open, shelf, recovery, onReading, clock, log }) {
 
   function show(release) {
     if (stopped) return;
+    recovery.standDown();
     const closing = running?.watch.stop();
     const watch = watchBrowser({
       // Two browsers cannot share a profile.
@@ -23,7 +20,7 @@ export function createKiosk({ open, shelf, recovery, onReading, clock, log }) {
       clock,
       log,
       onReading,
-      onPicture: (shownMs) => judgeOf(release).onPicture(shownMs),
+      onPicture: (shownMs, reading) => judgeOf(release).onPicture(shownMs, reading),
       onFault: (kind, lastedMs) => judgeOf(release).onFault(kind, lastedMs),
     });
     running = { release, watch };
@@ -35,21 +32,8 @@ export function createKiosk({ open, shelf, recovery, onReading, clock, log }) {
     restart: () => show(shelf.current()),
 
     tryOut(release) {
-      return new Promise((resolve, reject) => {
-        const cancelHandover = clock.after(HANDOVER_MS, () => {
-          recovery.standDown();
-          show(release);
-        });
-        trial = {
-          release,
-          onPicture: (shownMs) => shownMs >= TRIAL_MS && resolve(true),
-          onFault: () => resolve(false),
-          abandon() {
-            cancelHandover();
-            reject(new Error("the supervisor is stopping"));
-          },
-        };
-      });
+      trial = { release, ...startTrial({ clock, begin: () => show(release) }) };
+      return trial.verdict;
     },
 
     /** Goes back to the installed release unless the one on trial has been kept. */

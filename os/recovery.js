@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from "../core/clock.js";
 
 const FIRST_WAIT_MS = SECOND;
 const LONGEST_WAIT_MS = 5 * MINUTE;
-export const STEADY_MS = MINUTE;
+const STEADY_MS = MINUTE;
 
 /** Keeps the list of faults, newest first, and restarts the browser if auto-recovery is on. */
 export function createRecovery({ memory, clock, time, log, restart, report }) {

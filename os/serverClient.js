@@ -2,7 +2,7 @@ import { SECOND } from "../core/clock.js";
 import { manifestSchema } from "../core/release.js";
 
 const ANSWER_WITHIN_MS = 10 * SECOND;
-export const DOWNLOAD_SILENCE_MS = 30 * SECOND;
+const DOWNLOAD_SILENCE_MS = 30 * SECOND;
 
 /** The supervisor's own line to the server, which works while the browser is dead. */
 export function createServerClient({ serverUrl, getToken, clock, stopped }) {

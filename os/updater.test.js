@@ -125,6 +125,15 @@ test("a release that shows a picture and then crashes is rolled back", async (co
   assert.deepEqual(box.saved().faults, []);
 });
 
+test("a release that draws but cannot reach the server is rolled back", async (context) => {
+  const box = await startBox(context);
+  box.connects = (version) => version === "1.0.0";
+  await beginTrial(box);
+  box.shows = () => true;
+  await box.pass(60);
+  assert.equal(await outcomeOf(box), "rolledBack, runs 1.0.0");
+});
+
 test("stopping during the trial comes back on the old version", async (context) => {
   const box = await startBox(context);
   await beginTrial(box);

@@ -1,13 +1,13 @@
 import { SECOND } from "../core/clock.js";
 
-export const PROBE_EVERY_MS = SECOND;
-export const START_GRACE_MS = 45 * SECOND;
+const PROBE_EVERY_MS = SECOND;
+const START_GRACE_MS = 45 * SECOND;
 // The display takes 10 s to call a picture stalled; this much more still has art back within 30.
-export const PATIENCE_MS = 8 * SECOND;
+const PATIENCE_MS = 8 * SECOND;
 
 /**
  * Opens one browser and watches it until `stop()`. `open()` gives `{ probe, ended, close }`.
- * `onPicture(ms)` says for how long a picture has shown without a break.
+ * `onPicture(ms, reading)` says for how long a picture has shown without a break.
  * `onFault(kind, ms)` says what is wrong and for how long, once until the picture is back.
  */
 export function watchBrowser({ open, clock, log, onReading, onPicture, onFault }) {
@@ -38,7 +38,7 @@ export function watchBrowser({ open, clock, log, onReading, onPicture, onFault }
     patience = PATIENCE_MS;
     lastPicture = lastAnswer;
     showingSince ??= lastAnswer;
-    onPicture(lastAnswer - showingSince);
+    onPicture(lastAnswer - showingSince, reading);
   }
 
   async function probe() {

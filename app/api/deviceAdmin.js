@@ -1,9 +1,11 @@
 import { queryOptions } from "@tanstack/react-query";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { saltedPin } from "../../core/pin.js";
+import { KEPT } from "../services/serverData";
 import { allPages } from "./allPages";
 
-export const DEVICE_ADMIN = ["deviceAdmin"];
+// Stored on the phone, and with it the end of a PIN lock; the server alone enforces that.
+export const DEVICE_ADMIN = [KEPT, "deviceAdmin"];
 
 const adminPath = (playerId) => `/players/${playerId}/admin`;
 const byId = (items) => new Map(items.map((item) => [item.id, item]));

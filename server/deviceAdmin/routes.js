@@ -3,12 +3,12 @@ import { boxReportSchema } from "../../core/boxReport.js";
 import { adminChanges } from "../../core/deviceAdmin.js";
 import { announceChange } from "../changes.js";
 import { found } from "../errors/index.js";
-import { pageQuery, toPage } from "../http/paging.js";
+import { pageOf, pageQuery, toPage } from "../http/paging.js";
 import { findPlaylist, listPlaylists } from "../playlists/queries.js";
 import { findLatestRelease } from "../releases/queries.js";
 import { changeBehindPin, loadAdministered } from "./administered.js";
 import { readinessOf, settingsAfter } from "./exhibition.js";
-import { presentAdmin } from "./present.js";
+import { adminRecord, presentAdmin, readinessRecord } from "./present.js";
 import { storeReport, storeSettings } from "./queries.js";
 
 export function addAdminRoutes(server, pinLock) {
@@ -37,6 +37,7 @@ export function addAdminRoutes(server, pinLock) {
       path: "/players/:id/admin",
       summary: "A vendorOS player's settings, versions and faults",
       access: "screens",
+      response: adminRecord,
       errors: ["capability_missing"],
     },
     readAdmin,
@@ -49,6 +50,7 @@ export function addAdminRoutes(server, pinLock) {
       summary: "Change auto-recovery or the offline exhibition",
       access: "screens",
       body: adminChanges,
+      response: adminRecord,
       errors: ["capability_missing", "pin_required", "playlist_not_stored"],
     },
     async (call) => {
@@ -68,6 +70,7 @@ export function addAdminRoutes(server, pinLock) {
       summary: "How much of each of the account's playlists the player holds",
       access: "screens",
       query: pageQuery(z.int()),
+      response: pageOf(readinessRecord),
       errors: ["capability_missing"],
     },
     async (call) => {

@@ -10,6 +10,11 @@ import { createTestClock } from "../clock.js";
 import { until } from "../screens/sockets.js";
 import { adminOf } from "./vendorPlayer.js";
 
+function isUpAndConnected() {
+  const reading = globalThis.orielHost.read();
+  return reading?.showing && reading.connected;
+}
+
 /**
  * The real supervisor with real Chromium, paired to `owner`. Its clock stands still but in
  * `runUntil`, which gives a healthy browser all the real time that it needs for each second.
@@ -48,7 +53,7 @@ export async function startRealBox(
 
   async function passSecond() {
     const { page, faulty } = box.browser;
-    if (!faulty) await page.waitForFunction(() => globalThis.orielHost.read()?.showing);
+    if (!faulty) await page.waitForFunction(isUpAndConnected);
     await clock.advance(SECOND);
     if (!faulty) await probing.catch(() => {});
   }

@@ -13,10 +13,10 @@ import { pairVendorPlayer } from "./vendorPlayer.js";
 
 /**
  * The real supervisor, paired with the test server, on a clock of its own and with browsers that
- * show a picture whenever `box.shows(version)` says so. With `connected`, each browser also runs
+ * show a picture whenever `box.shows(version)` says so. With `withDisplay`, each browser also runs
  * the display's logic, so that the player is online, obeys commands and stores works.
  */
-export async function startScriptedBox(t, owner, { connected, ...parts } = {}) {
+export async function startScriptedBox(t, owner, { withDisplay, ...parts } = {}) {
   const { identity, admin, player } = await pairVendorPlayer(t, owner);
   const dataDir = await mkdtemp(join(t.media.dir, "box-"));
   const clock = createTestClock(t.clock.now());
@@ -25,8 +25,13 @@ export async function startScriptedBox(t, owner, { connected, ...parts } = {}) {
   async function openBrowser({ host, folder }) {
     const version = host.device.osVersion;
     function startPlayer({ attach }) {
-      attach(() => ({ identity, showing: box.shows(version), admin: box.settings }));
-      if (!connected) return { stop() {} };
+      attach(() => ({
+        identity,
+        showing: box.shows(version),
+        connected: box.connects(version),
+        admin: box.settings,
+      }));
+      if (!withDisplay) return { stop() {} };
       const wall = { serverUrl: t.url, identity, files, host: { ...host, attach() {} } };
       return startSimulatedPlayer(wall);
     }
@@ -44,6 +49,7 @@ export async function startScriptedBox(t, owner, { connected, ...parts } = {}) {
     player,
     browsers: [],
     shows: () => true,
+    connects: () => true,
     saved: () => JSON.parse(readFileSync(join(dataDir, "state.json"), "utf8")),
     pass: (seconds) => clock.advance(seconds * SECOND),
     apply: (payload) => box.browser.host.applyUpdate(payload),

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { isUpdating, openFault } from "../../../core/boxReport.js";
 import Notice from "../../components/Notice";
 import Sheet from "../../components/Sheet";
+import Text from "../../components/Text";
 import { useOnline } from "../../hooks/useOnline";
 import ExhibitionSection from "./ExhibitionSection";
 import FaultRow from "./FaultRow";
@@ -39,6 +40,9 @@ export default function AdminPanel({ admin, player }) {
   }
   return (
     <>
+      <Text variant="chip" tone="secondary" centered>
+        {[player.name, player.model].join(" · ")}
+      </Text>
       <Trouble admin={admin} player={player} />
       <UpdateSection admin={admin} player={player} pass={pass} />
       {player.capabilities.includes("offline") ? (

@@ -18,7 +18,16 @@ const ROWS = [
 const SHORT_SCREEN = 700;
 
 /** A keypad for 4 to 8 digits. `problem` is said aloud and shakes the dots; `note` is quiet. */
-export default function PinPad({ prompt, problem, note, submitLabel, busy, disabled, onSubmit }) {
+export default function PinPad({
+  emblem,
+  prompt,
+  problem,
+  note,
+  submitLabel,
+  busy,
+  disabled,
+  onSubmit,
+}) {
   const { t } = useTranslation();
   const [pin, setPin] = useState("");
   const short = useWindowDimensions().height < SHORT_SCREEN;
@@ -49,6 +58,7 @@ export default function PinPad({ prompt, problem, note, submitLabel, busy, disab
 
   return (
     <View style={[styles.pad, short && styles.shortPad]}>
+      {short ? null : emblem}
       <Text variant="label" centered>
         {prompt}
       </Text>

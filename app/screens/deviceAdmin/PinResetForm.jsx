@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { passwordInput } from "../../../core/accounts.js";
 import { resetPin } from "../../api/deviceAdmin";
 import Button from "../../components/Button";
-import ErrorNotice from "../../components/ErrorNotice";
 import FormField from "../../components/FormField";
 import Text from "../../components/Text";
 import { useServices } from "../../context/ServicesContext";
+import { errorMessage } from "../../utils/errorMessage";
 import { showToast } from "../../utils/showToast";
 import { useAdminRecord } from "./useAdminRecord";
 
@@ -43,8 +43,8 @@ export default function PinResetForm({ playerId, onReset, onCancel }) {
         autoComplete="current-password"
         enterKeyHint="done"
         onSubmitEditing={submit}
+        {...(reset.error && { error: errorMessage(reset.error, t) })}
       />
-      <ErrorNotice error={reset.error} />
       <Button label={t("deviceAdmin.pin.reset")} busy={reset.isPending} onPress={submit} />
       <Button variant="outline" label={t("common.cancel")} onPress={onCancel} />
     </>

@@ -7,6 +7,7 @@ import Button from "../../components/Button";
 import { useServices } from "../../context/ServicesContext";
 import { useOnline } from "../../hooks/useOnline";
 import { errorMessage } from "../../utils/errorMessage";
+import LockEmblem from "./LockEmblem";
 import PinPad from "./PinPad";
 import PinResetForm from "./PinResetForm";
 import styles from "./PinUnlock.styles";
@@ -57,6 +58,7 @@ export default function PinUnlock({ admin, name, onUnlocked, onReset }) {
     <View style={styles.unlock}>
       <PinPad
         {...words()}
+        emblem={<LockEmblem secondsLocked={secondsLocked} />}
         submitLabel={t("deviceAdmin.pin.unlock")}
         busy={unlock.isPending}
         disabled={secondsLocked > 0 || !online}

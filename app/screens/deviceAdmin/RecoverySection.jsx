@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Section from "../../components/Section";
 import SwitchRow from "../../components/SwitchRow";
+import Text from "../../components/Text";
 import { useOnline } from "../../hooks/useOnline";
 import { useAdminSettings } from "./useAdminSettings";
 
@@ -19,6 +20,11 @@ export default function RecoverySection({ admin, pass }) {
         disabled={!online}
         onChange={(on) => change({ autoRecovery: on })}
       />
+      {admin.faults.length === 0 ? (
+        <Text variant="caption" tone="secondary">
+          {t("deviceAdmin.recovery.none")}
+        </Text>
+      ) : null}
     </Section>
   );
 }

@@ -40,6 +40,7 @@ export default function UpdateSection({ admin, player, pass }) {
   const online = useOnline();
   const { check, apply, isChecking, checkedAt, underWay } = useUpdate(admin, pass);
   const { installedVersion, available, hasKey } = admin;
+  const screenAway = player.status === "offline" && !underWay;
 
   return (
     <Section
@@ -65,13 +66,13 @@ export default function UpdateSection({ admin, player, pass }) {
           <Offer
             release={available}
             hasKey={hasKey}
-            disabled={!online || player.status === "offline"}
+            disabled={!online || screenAway}
             onApply={apply}
           />
         ) : null}
         {available && hasKey ? (
           <Text variant="caption" tone="secondary">
-            {t("deviceAdmin.update.hint")}
+            {screenAway ? t("deviceAdmin.update.needsScreen") : t("deviceAdmin.update.hint")}
           </Text>
         ) : null}
       </Card>
