@@ -1,7 +1,7 @@
 import { useId, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Image } from "expo-image";
-import { knowsPiece } from "../../core/pieces/catalogue.js";
+import { pieceById } from "../../core/pieces/catalogue.js";
 import { fitInView, frameFor } from "../../core/pieces/frame.js";
 import LivePiece from "./pieces/LivePiece";
 import StillPiece from "./pieces/StillPiece";
@@ -14,8 +14,7 @@ import styles from "./PieceView.styles";
 export default function PieceView({ artwork, inputs, animated, fit = "cover", style, ...live }) {
   const [view, setView] = useState(null);
   const prefix = `piece${useId().replace(/\W/g, "")}`;
-  const pieceId = artwork.mediaKey;
-  const known = knowsPiece(pieceId);
+  const piece = pieceById(artwork.mediaKey);
   const size = view && fitInView(view, fit);
   const Piece = animated ? LivePiece : StillPiece;
 
@@ -25,8 +24,8 @@ export default function PieceView({ artwork, inputs, animated, fit = "cover", st
   }
 
   return (
-    <View style={[styles.view, style]} onLayout={measure} testID={`piece-${pieceId}`}>
-      {!known && (
+    <View style={[styles.view, style]} onLayout={measure} testID={`piece-${artwork.mediaKey}`}>
+      {!piece && (
         <Image
           accessibilityLabel=""
           source={artwork.thumbUrl}
@@ -34,9 +33,9 @@ export default function PieceView({ artwork, inputs, animated, fit = "cover", st
           style={StyleSheet.absoluteFill}
         />
       )}
-      {known && view && (
+      {piece && view && (
         <View style={[styles.picture, size]} aria-hidden>
-          <Piece frame={frameFor(view)} {...{ pieceId, inputs, size, prefix }} {...live} />
+          <Piece frame={frameFor(view)} {...{ piece, inputs, size, prefix }} {...live} />
         </View>
       )}
     </View>

@@ -42,9 +42,16 @@ export function useRulerDrag({ minute, live, pointsPerMinute, onChange }) {
   const gesture = Gesture.Pan()
     .activeOffsetX([-6, 6])
     .failOffsetY([-14, 14])
-    .onStart(() => held.set(true))
-    .onChange(({ changeX }) => position.set(position.get() - changeX / pointsPerMinute))
+    .onStart(() => {
+      "worklet";
+      held.set(true);
+    })
+    .onChange(({ changeX }) => {
+      "worklet";
+      position.set(position.get() - changeX / pointsPerMinute);
+    })
     .onEnd(({ velocityX }) => {
+      "worklet";
       const fling = { velocity: -velocityX / pointsPerMinute, deceleration: 0.985 };
       position.set(withDecay(fling, (finished) => finished && held.set(false)));
     });

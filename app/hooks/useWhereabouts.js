@@ -12,7 +12,7 @@ export function useWhereabouts() {
   return {
     ...state,
     place,
-    name: place ? (place.name ?? t("weather.location.device")) : t("weather.timeOnly"),
+    name: place ? (place.name ?? t("weather.location.device")) : t("weather.location.none"),
     refused: ["denied", "blocked"].includes(state.permission),
     followDevice,
     followCity,

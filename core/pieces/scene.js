@@ -1,5 +1,4 @@
 import { airOf } from "./air.js";
-import { pieceById } from "./catalogue.js";
 import { boundsOf } from "./kit/paths.js";
 import { lightAt } from "./light.js";
 
@@ -38,8 +37,7 @@ function finish({ id, shapes, motion }) {
 }
 
 /** The picture for `{ at, place, weather }`. Pass `air` to draw a blend between two weathers. */
-export function composeScene(pieceId, frame, { at, place, weather }, air = airOf(weather)) {
-  const piece = pieceById(pieceId);
+export function composeScene(piece, frame, { at, place, weather }, air = airOf(weather)) {
   const moment = { ...lightAt(at, place), ...(piece.inputs.includes("weather") ? air : airOf()) };
   const layers = piece.paint(formOf(piece, frame), moment, frame).flat(Infinity).filter(Boolean);
   return { ...frame, layers: layers.map(finish).filter((layer) => layer.shapes.length > 0) };

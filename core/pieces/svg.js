@@ -20,9 +20,7 @@ function gradientMarkup({ from, to, stops }, id) {
 
 function shapeMarkup({ path, paint, width }, id) {
   const ink = paint.stops ? `url(#${id})` : paint;
-  const style = width
-    ? `fill="none" stroke="${ink}" stroke-width="${width}" stroke-linecap="round"`
-    : `fill="${ink}"`;
+  const style = width ? `fill="none" stroke="${ink}" stroke-width="${width}"` : `fill="${ink}"`;
   return `${paint.stops ? gradientMarkup(paint, id) : ""}<path d="${path.d}" ${style}/>`;
 }
 

@@ -35,7 +35,7 @@ function momentsFor({ inputs }) {
 function drawSheet(piece, size, file) {
   const [across, down] = [size.width + GAP, size.height + GAP];
   const cells = momentsFor(piece).map(({ row, column, weather, at }) => {
-    const scene = composeScene(piece.id, frameFor(size), { at, place: LISBON, weather });
+    const scene = composeScene(piece, frameFor(size), { at, place: LISBON, weather });
     const input = Buffer.from(sceneMarkup(scene, at / SECOND, size));
     return { input, left: GAP + column * across, top: GAP + row * down };
   });

@@ -4,16 +4,14 @@ import { fitInView, frameFor } from "../../core/pieces/frame.js";
 import { composeScene } from "../../core/pieces/scene.js";
 import { createCanvas } from "./createCanvas.js";
 
-export { knowsPiece } from "../../core/pieces/catalogue.js";
-
-const LIGHT_STEP_MS = 2 * SECOND;
-const BLEND_STEP_MS = 100;
+const LIGHT_STEP_MS = 5 * SECOND;
+const BLEND_STEP_MS = 150;
 
 /**
  * Plays a piece in `element`, which must be positioned and have a size of its own. The first frame
  * is drawn before this returns. `getInputs` is called for every frame.
  */
-export function mountPiece(element, { pieceId, getInputs, fit = "cover" }) {
+export function mountPiece(element, { piece, getInputs, fit = "cover" }) {
   const canvas = createCanvas();
   let inputs = getInputs();
   const blend = createAirBlend(inputs.weather);
@@ -28,7 +26,7 @@ export function mountPiece(element, { pieceId, getInputs, fit = "cover" }) {
     const stepMs = blend.isChanging(elapsed) ? BLEND_STEP_MS : LIGHT_STEP_MS;
     const at = inputs.at - (inputs.at % stepMs);
     if (at !== composedStep) {
-      canvas.show(composeScene(pieceId, frame, { ...inputs, at }, blend.at(elapsed)));
+      canvas.show(composeScene(piece, frame, { ...inputs, at }, blend.at(elapsed)));
       composedStep = at;
     }
     canvas.move(inputs.at / SECOND);

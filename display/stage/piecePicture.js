@@ -1,4 +1,5 @@
 import { lazily } from "../lazily.js";
+import { loadPiece } from "../pieces/loadPiece.js";
 
 const nothing = () => {};
 
@@ -16,13 +17,14 @@ async function openThumbnail(element, { posterUrl, thumbUrl }) {
 
 /** A real-time piece, or its thumbnail if it is newer than this display. */
 export async function openPiece(element, firstCue, signal) {
-  const { knowsPiece, mountPiece } = await lazily(import("../pieces/mountPiece.js"));
+  const [work, { mountPiece }] = await lazily(
+    Promise.all([loadPiece(firstCue.artwork.mediaKey), import("../pieces/mountPiece.js")]),
+  );
   if (signal.aborted) throw signal.reason;
-  const pieceId = firstCue.artwork.mediaKey;
-  if (!knowsPiece(pieceId)) return openThumbnail(element, firstCue.artwork);
+  if (!work) return openThumbnail(element, firstCue.artwork);
 
   let cue = firstCue;
-  const piece = mountPiece(element, { pieceId, fit: cue.fit, getInputs: () => cue.inputs() });
+  const piece = mountPiece(element, { piece: work, fit: cue.fit, getInputs: () => cue.inputs() });
   signal.addEventListener("abort", piece.destroy);
   piece.pause();
 

@@ -12,11 +12,12 @@ const EQUINOX = Date.UTC(2027, 2, 20);
 const MID_LATITUDE = { lat: 40, lon: 0, tz: "UTC" };
 
 /** Draws the piece's poster and thumbnail into the media folder, and describes it as a work. */
-export async function preparePiece({ id, inputs, posterHour }, media) {
+export async function preparePiece(piece, media) {
+  const { id, inputs, posterHour } = piece;
   // Loaded here, since every operator's command would otherwise wait for it.
   const { default: sharp } = await import("sharp");
   const at = EQUINOX + posterHour * HOUR;
-  const scene = composeScene(id, frameFor(POSTER), { at, place: MID_LATITUDE, weather: null });
+  const scene = composeScene(piece, frameFor(POSTER), { at, place: MID_LATITUDE, weather: null });
   const [poster, thumb] = ["poster.jpg", "thumb.jpg"].map((name) => media.pathOf(id, name));
 
   await mkdir(media.pathOf(id, ""), { recursive: true });

@@ -6,14 +6,14 @@ import { useInSight } from "../../hooks/useInSight";
 import { usePieceSeconds } from "../../hooks/usePieceSeconds";
 import PieceLayer from "./PieceLayer";
 
-export default function LivePiece({ pieceId, inputs, frame, size, prefix, paused, essential }) {
+export default function LivePiece({ piece, inputs, frame, size, prefix, paused, essential }) {
   const inSight = useInSight();
   const reduceMotion = useReducedMotion();
   const running = inSight && !paused && (essential || !reduceMotion);
   const seconds = usePieceSeconds(running);
   const pace = inputs.byHand ? "quick" : "slow";
   const air = useBlendedAir(inputs.weather, running ? pace : "instant");
-  const { layers } = composeScene(pieceId, frame, inputs, air);
+  const { layers } = composeScene(piece, frame, inputs, air);
   const unit = size.width / frame.width;
   const height = frame.height * unit;
 

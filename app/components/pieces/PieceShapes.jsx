@@ -18,9 +18,7 @@ export default function PieceShapes({ layer, prefix }) {
   return layer.shapes.map(({ path, paint, width }, index) => {
     const id = `${prefix}-${layer.id}-${index}`;
     const ink = paint.stops ? `url(#${id})` : paint;
-    const look = width
-      ? { fill: "none", stroke: ink, strokeWidth: width, strokeLinecap: "round" }
-      : { fill: ink };
+    const look = width ? { fill: "none", stroke: ink, strokeWidth: width } : { fill: ink };
     return (
       <Fragment key={index}>
         {paint.stops && (

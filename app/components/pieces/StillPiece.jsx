@@ -17,8 +17,8 @@ function posed(motion, at) {
 }
 
 /** One drawing with no animation behind it, for cards and rows. */
-export default function StillPiece({ pieceId, inputs, frame, size, prefix }) {
-  const { layers } = composeScene(pieceId, frame, inputs);
+export default function StillPiece({ piece, inputs, frame, size, prefix }) {
+  const { layers } = composeScene(piece, frame, inputs);
   return (
     <Svg {...size} viewBox={`0 0 ${frame.width} ${frame.height}`} preserveAspectRatio="none">
       {layers.map((layer) => (

@@ -5,6 +5,7 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import ChoiceRow from "../../components/ChoiceRow";
 import Notice from "../../components/Notice";
+import PieceView from "../../components/PieceView";
 import Screen from "../../components/Screen";
 import Section from "../../components/Section";
 import Text from "../../components/Text";
@@ -14,6 +15,8 @@ import { useWhereabouts } from "../../hooks/useWhereabouts";
 import CitySheet from "./CitySheet";
 import InputFacts from "./InputFacts";
 import styles from "./WeatherLocation.styles";
+
+const OUTLOOK = { mediaKey: "long-evening" };
 
 function DeviceTrouble({ refused, permission, lost, position }) {
   const { t } = useTranslation();
@@ -44,6 +47,7 @@ export default function WeatherLocation() {
 
   return (
     <Screen title={t("weather.location.title")}>
+      <PieceView artwork={OUTLOOK} inputs={inputs} style={styles.outlook} />
       <Text tone="secondary">{t("weather.location.reason")}</Text>
       <View role="radiogroup" aria-label={t("weather.location.title")} style={styles.choices}>
         <ChoiceRow

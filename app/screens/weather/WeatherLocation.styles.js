@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
-import { space } from "../../theme";
+import { radii, space } from "../../theme";
 
 export default StyleSheet.create({
+  outlook: { aspectRatio: 2, borderRadius: radii.artwork },
   choices: { gap: space.sm },
 });

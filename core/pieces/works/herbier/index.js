@@ -1,4 +1,4 @@
-import { alpha, byLight, byWeather, mix } from "../../kit/colour.js";
+import { alpha, byLight, byWeather, glaze, mix } from "../../kit/colour.js";
 import { rainfall, snowfall } from "../../kit/falling.js";
 import { lerp, ramp, times } from "../../kit/numbers.js";
 import { ellipse, rect } from "../../kit/paths.js";
@@ -54,7 +54,14 @@ export const herbier = {
   paint({ faint, plants, seeds, streaks, grasses }, moment, frame) {
     const { sun, day, night, cover, fog, rain, snow, wind, warmth } = moment;
     const { width, height } = frame;
-    const { ground, print } = byWeather(moment, byLight(moment, LIGHT), LIGHT.night, WEATHER);
+    const palette = byWeather(moment, byLight(moment, LIGHT), LIGHT.night, WEATHER);
+    // Heat tones the print like tea, and frost turns it violet.
+    const ground = glaze(
+      palette.ground,
+      ["#0d7a78", warmth * day * 0.3],
+      ["#3b3fa8", -warmth * day * 0.25],
+    );
+    const print = glaze(palette.print, ["#ffdf9e", warmth * 0.5], ["#dcecff", -warmth * 0.5]);
     const sunAt = [
       width * (0.5 + sun.across * 0.3),
       height * (0.78 - 0.58 * Math.tanh(sun.altitude / 30)),

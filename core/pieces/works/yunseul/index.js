@@ -20,7 +20,7 @@ function rainRings({ width, height }, colour) {
   });
 }
 
-function paintSwell({ near, body, top, foot, streaks, rim }, row, moment, palette, light) {
+function paintSwell({ near, body, apron, top, foot, streaks, rim }, row, moment, palette, light) {
   const { wind, snow, storm } = moment;
   const water = along(palette.water, near);
   const trough = along(palette.trough, near);
@@ -32,7 +32,8 @@ function paintSwell({ near, body, top, foot, streaks, rim }, row, moment, palett
     alpha(mix(palette.crest, palette.glint, light.shine * share), foam + light.shine * share);
 
   const shapes = [
-    fill(body, vertical(top, foot, [trough, mix(trough, water, 0.34), water])),
+    fill(body, vertical(top, foot, [trough, water])),
+    fill(apron, water),
     fill(
       ellipse([light.x, lerp(top, foot, 0.86)], spread * 0.85, (foot - top) * 0.62),
       glow(palette.glint, light.shine * lerp(1, 0.16, near ** 0.7)),
@@ -43,8 +44,8 @@ function paintSwell({ near, body, top, foot, streaks, rim }, row, moment, palett
   const reach = lerp(0.16, 1, near);
   return layer(`swell${row}`, shapes, {
     lag: row * 0.9,
-    x: [wave(lerp(40, 90, near), 4.1), wave(wind * 36 * reach, 1.9, 1)],
-    y: [wave(26 * reach, 2.6, 2), wave(wind * 20 * reach, 1.5, 3)],
+    x: [wave(lerp(30, 70, near), 4.6), wave(wind * 58 * reach, 1.3, 1)],
+    y: [wave(20 * reach, 2.6, 2), wave(wind * 30 * reach, 1.4, 3)],
   });
 }
 

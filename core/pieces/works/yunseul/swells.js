@@ -1,6 +1,6 @@
 import { createNoise2D } from "simplex-noise";
 import { clamp, lerp, seeded, times } from "../../kit/numbers.js";
-import { blob, ellipse, join } from "../../kit/paths.js";
+import { blob, ellipse, join, rect } from "../../kit/paths.js";
 
 const OVERHANG = 130;
 
@@ -40,8 +40,9 @@ export function formSwells({ width, height }) {
         (Math.sin(phase) - 0.22 * Math.cos(phase * 2)) * 0.55 + noise(along * 0.7, row * 3) * 0.42;
       return { x, y: y - lift * size * 0.44, lift, grain: noise(along * 1.3, row * 5 + 40) };
     });
+    const foot = y + size * 0.95;
     const outline = crest.map((point) => [point.x, point.y]);
-    const [left, right] = [-OVERHANG, width + OVERHANG].map((x) => [x, y + size * 1.9 + 6]);
+    const [left, right] = [-OVERHANG, width + OVERHANG].map((x) => [x, foot + 8]);
     const under =
       (share, from = 0) =>
       (depth) =>
@@ -59,8 +60,10 @@ export function formSwells({ width, height }) {
     return {
       near,
       body: blob([left, left, outline[0], ...outline, outline[steps], right, right]),
-      top: y - size * 0.45,
-      foot: y + size * 0.95,
+      top: y - size * 0.26,
+      foot,
+      // Flat colour, being cheap, covers whatever the next row leaves bare.
+      apron: rect(-OVERHANG, foot, width + OVERHANG * 2, size + 8),
       streaks: join(times(near * 3.4, streak)),
       rim: slivers(
         crest,
