@@ -23,6 +23,18 @@ function idsIn(path) {
   return z.object(Object.fromEntries(names.map((name) => [name, z.guid().toLowerCase()])));
 }
 
+/** Reads a JSON body of up to `limit`, such as "100kb", whatever its Content-Type claims. */
+function bodyReader(limit) {
+  const maxBytes = parseInt(limit, 10) * 1024;
+  const parse = promisify(express.json({ limit: maxBytes, type: () => true }));
+  return async (request, response) => {
+    // The parser would wait for the last byte before refusing.
+    if (request.headers["content-length"] > maxBytes) throw new ApiError("too_large");
+    await parse(request, response);
+    return request.body ?? {};
+  };
+}
+
 /**
  * `route(definition, handler)` declares one API route; `routes` keeps every definition for the
  * OpenAPI description and the access tests. Path parameters are UUIDs unless `params` says
@@ -36,7 +48,7 @@ export function createRouter(app, services) {
     const params = definition.params ?? idsIn(path);
     const rule = ACCESS_RULES[access];
     if (!rule) throw new Error(`${method} ${path} must say who may call it.`);
-    const readBody = promisify(express.json({ limit: bodyLimit }));
+    const readBody = bodyReader(bodyLimit);
     routes.push({ ...definition, method: method.toUpperCase(), params, status });
 
     app[method.toLowerCase()](path, async (request, response) => {
@@ -45,10 +57,7 @@ export function createRouter(app, services) {
       call.response = response;
       call.params = found(params.safeParse(request.params).data);
       if (query) call.query = parseInput(query, request.query);
-      if (body) {
-        await readBody(request, response);
-        call.body = parseInput(body, request.body ?? {});
-      }
+      if (body) call.body = parseInput(body, await readBody(request, response));
       const result = await handler(call);
       if (!response.headersSent) response.answer(status, result);
     });
