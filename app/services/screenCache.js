@@ -1,13 +1,12 @@
 // Keeps the cached screens, groups and schedules true to the server.
+import { DEVICE_ADMIN } from "../api/deviceAdmin";
 import { groupsKey } from "../api/groups";
 import { playerKey, playerListsKey, playersKey, playersWithIds } from "../api/players";
 import { schedulesKey } from "../api/schedules";
 
-const DEVICE_ADMIN_KEY = ["deviceAdmin"];
-
 /** Fetches again whatever is in sight, and marks the rest for when it next is. */
 export function refreshScreens(client) {
-  const keys = [playersKey, groupsKey, schedulesKey, DEVICE_ADMIN_KEY];
+  const keys = [playersKey, groupsKey, schedulesKey, DEVICE_ADMIN];
   return Promise.all(keys.map((queryKey) => client.invalidateQueries({ queryKey })));
 }
 

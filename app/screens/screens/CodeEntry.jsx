@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { CODE_LENGTH, formatPairingCode, parsePairingCode } from "../../../core/pairingCode.js";
 import Button from "../../components/Button";
 import Notice from "../../components/Notice";
@@ -14,6 +15,7 @@ import Scanner from "./Scanner";
 import { usePairing } from "./usePairing";
 
 const BLANK_CODE = formatPairingCode("·".repeat(CODE_LENGTH));
+const LATIN_KEYS = Platform.select({ ios: "ascii-capable", android: "visible-password" });
 
 /** A link's code is filled in but not sent: anyone can send a link. */
 export default function CodeEntry({ linkedCode, onPaired }) {
@@ -65,7 +67,7 @@ export default function CodeEntry({ linkedCode, onPaired }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        keyboardType="ascii-capable"
+        keyboardType={LATIN_KEYS}
         enterKeyHint="go"
         maxLength={40}
         inputStyle={styles.code}

@@ -4,12 +4,21 @@ import { SECOND } from "../../../core/clock.js";
 import { pairPlayer } from "../../api/players";
 import { useServices } from "../../context/ServicesContext";
 import { keepPlayer } from "../../services/screenCache";
+import { KEPT } from "../../services/serverData";
+
+const LOCKED_UNTIL = [KEPT, "pairingLockedUntil"];
+
+function secondsLocked(client, time) {
+  const until = client.getQueryData(LOCKED_UNTIL) ?? 0;
+  return Math.max(0, Math.round((until - time.now()) / SECOND));
+}
 
 /** Sends a code, and counts down `lockedSeconds` while the server has locked entry. */
 export function usePairing(onPaired) {
   const { api, clock, time } = useServices();
   const client = useQueryClient();
-  const [lock, setLock] = useState(null);
+  const [lockedSeconds, setLockedSeconds] = useState(() => secondsLocked(client, time));
+  const locked = lockedSeconds > 0;
 
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (code) => pairPlayer(api, code),
@@ -17,24 +26,22 @@ export function usePairing(onPaired) {
       keepPlayer(client, player);
       onPaired(player);
     },
-    onError({ retryAfterSec: seconds }) {
-      if (seconds) setLock({ seconds, until: time.now() + seconds * SECOND });
+    onError({ retryAfterSec }) {
+      if (!retryAfterSec) return;
+      client.setQueryData(LOCKED_UNTIL, time.now() + retryAfterSec * SECOND);
+      setLockedSeconds(retryAfterSec);
     },
   });
 
   useEffect(() => {
-    if (!lock) return;
-    return clock.after(SECOND, () => {
-      const seconds = Math.round((lock.until - time.now()) / SECOND);
-      setLock(seconds > 0 ? { ...lock, seconds } : null);
-    });
-  }, [clock, time, lock]);
+    if (locked) return clock.every(SECOND, () => setLockedSeconds(secondsLocked(client, time)));
+  }, [client, clock, time, locked]);
 
   return {
     pair: mutate,
     forgetError: () => error && reset(),
     busy: isPending,
     error: error?.retryAfterSec ? null : error,
-    lockedSeconds: lock?.seconds ?? 0,
+    lockedSeconds,
   };
 }
