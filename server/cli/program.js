@@ -1,12 +1,13 @@
 import { readdir } from "node:fs/promises";
-import { join } from "node:path";
 import { Command } from "commander";
 
+const COMMANDS = new URL("commands/", import.meta.url);
+
 async function loadCommands() {
-  const files = await readdir(join(import.meta.dirname, "commands"));
+  const files = await readdir(COMMANDS);
   const modules = files
     .filter((file) => file.endsWith(".js") && !file.endsWith(".test.js"))
-    .map((file) => import(`./commands/${file}`));
+    .map((file) => import(new URL(file, COMMANDS)));
   return (await Promise.all(modules)).map((module) => module.command);
 }
 
