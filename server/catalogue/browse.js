@@ -30,11 +30,17 @@ function selectPage(db, filters, source) {
   );
 }
 
+function indexTerm(word) {
+  const start = [...word].slice(0, INDEXED_CHARACTERS);
+  // An exact term lets the index skip through a common word's entries; a prefix reads them all.
+  return `'${start.join("")}'${start.length < INDEXED_CHARACTERS ? ":*" : ""}`;
+}
+
 function indexQuery(words) {
   const [longest, ...others] = [...words].sort((a, b) => b.length - a.length);
   // One or two letters match most of the index, and narrow nothing down.
   const telling = [longest, ...others.filter((word) => word.length > 2).slice(0, 2)];
-  return telling.map((word) => `'${[...word].slice(0, INDEXED_CHARACTERS).join("")}':*`).join("&");
+  return telling.map(indexTerm).join("&");
 }
 
 async function searchWorks(db, filters, words) {
