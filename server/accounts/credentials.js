@@ -3,7 +3,8 @@ import { ApiError } from "../errors/index.js";
 import { clientAddress } from "../http/clientAddress.js";
 import { createRateLimit } from "../limits/rateLimit.js";
 import { verifyPassword } from "./passwords.js";
-import { findAccount, findCredentials } from "./queries.js";
+import { findAccount, findCredentials, holdPassword } from "./queries.js";
+import { startSession } from "./sessions.js";
 
 const windowMs = 15 * MINUTE;
 export const GUESSES_PER_EMAIL = { name: "sign-in by email", max: 10, windowMs };
@@ -26,7 +27,17 @@ export async function checkCredentials(services, { email, password }, request) {
     throw new ApiError("invalid_credentials");
   }
   await Promise.all([byAddress.giveBack(address), byEmail.clear(email)]);
-  return findAccount(services.db, credentials.id);
+  return { ...(await findAccount(services.db, credentials.id)), ...credentials };
+}
+
+/** `{ account, token }` for the right password, unless it was replaced while being checked. */
+export async function signIn(services, input, request) {
+  const { id, passwordHash } = await checkCredentials(services, input, request);
+  return services.db.transaction(async (tx) => {
+    if (!(await holdPassword(tx, id, passwordHash))) throw new ApiError("invalid_credentials");
+    const token = await startSession(tx, id, services.clock.now());
+    return { account: await findAccount(tx, id), token };
+  });
 }
 
 /** Passes if this is the signed-in account's password, or refuses with `wrong_password`. */

@@ -91,5 +91,11 @@ export function deleteAccount(db, id) {
 export const findCredentials = (db, email) =>
   db.row("SELECT id, password_hash FROM users WHERE email = $1", [email]);
 
+/** Whether this is still the account's password. If so, it stays so until the transaction ends. */
+export async function holdPassword(tx, id, passwordHash) {
+  const sql = "SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE";
+  return (await tx.run(sql, [id, passwordHash])) === 1;
+}
+
 export const storePasswordHash = (db, id, passwordHash) =>
   db.run("UPDATE users SET password_hash = $2 WHERE id = $1", [id, passwordHash]);

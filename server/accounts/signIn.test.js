@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY, HOUR, MINUTE } from "../../core/clock.js";
+import { until } from "../../test/screens/sockets.js";
 import { outcome, startTestServer } from "../../test/server/harness.js";
 import { mailedToken } from "../../test/server/mail.js";
+import { replacePassword } from "./passwordLinks.js";
+import { hashPassword } from "./passwords.js";
 
 const t = await startTestServer({ env: { TRUST_PROXY: "1" } });
 after(() => t.close());
@@ -134,6 +137,21 @@ test("a reset link replaces the password and ends every earlier session", async 
   assert.equal(outcome(await account.api.get("/me")), "401 unauthorized");
   assert.equal(outcome(await signIn(account.email)), "401 invalid_credentials");
   assert.equal(outcome(await signIn(account.email, "the new password")), "200");
+});
+
+test("a sign-in under way while the password is replaced gets no session", async () => {
+  const { id, email } = await t.make.account({ password });
+  let racing;
+  await t.db.transaction(async (tx) => {
+    await replacePassword(tx, id, await hashPassword("the new password"));
+    racing = signIn(email);
+    await until(() =>
+      t.db.row("SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'", [
+        t.database.name,
+      ]),
+    );
+  });
+  assert.equal(outcome(await racing), "401 invalid_credentials");
 });
 
 test("a reset link lasts an hour, and an address gets five in that time", async () => {

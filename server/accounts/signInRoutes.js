@@ -10,7 +10,7 @@ import { announceChange } from "../changes.js";
 import { ApiError } from "../errors/index.js";
 import { clientAddress } from "../http/clientAddress.js";
 import { createRateLimit } from "../limits/rateLimit.js";
-import { GUESSES_PER_EMAIL, checkCredentials } from "./credentials.js";
+import { GUESSES_PER_EMAIL, signIn } from "./credentials.js";
 import { findPasswordLink, mailPasswordLink, redeemPasswordLink } from "./passwordLinks.js";
 import { presentUser, userRecord } from "./present.js";
 import { findAccount, findCredentials } from "./queries.js";
@@ -24,10 +24,7 @@ const sessionRecord = z.object({ token: z.string(), user: userRecord });
 export function addSignInRoutes(server) {
   const { route, db, clock, settings } = server;
 
-  const signIn = async (account) => ({
-    token: await startSession(db, account.id, clock.now()),
-    user: presentUser(account, settings),
-  });
+  const presentSession = ({ account, token }) => ({ token, user: presentUser(account, settings) });
 
   async function mailResetLink(email) {
     const credentials = await findCredentials(db, email);
@@ -46,7 +43,7 @@ export function addSignInRoutes(server) {
       response: sessionRecord,
       errors: ["invalid_credentials", "rate_limited"],
     },
-    async ({ body, request }) => signIn(await checkCredentials(server, body, request)),
+    async ({ body, request }) => presentSession(await signIn(server, body, request)),
   );
 
   route(
@@ -108,7 +105,7 @@ export function addSignInRoutes(server) {
     async ({ body }) => {
       const account = await redeemPasswordLink(db, body, clock.now());
       await createRateLimit(server, GUESSES_PER_EMAIL).clear(account.email);
-      return signIn(account);
+      return presentSession({ account, token: await startSession(db, account.id, clock.now()) });
     },
   );
 }
