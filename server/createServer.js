@@ -7,7 +7,6 @@ import { answerErrors } from "./http/errors.js";
 import { createRouter } from "./http/route.js";
 import { routeUpgrades } from "./http/upgrades.js";
 import { createLifecycle } from "./lifecycle.js";
-import { createSigner } from "./tokens.js";
 
 const DRAIN_MS = 5 * SECOND;
 const TIMEOUTS = {
@@ -30,7 +29,6 @@ export async function createServer({ db, mailer, weather, media, clock, settings
     ...createRouter(app, services),
     app,
     http,
-    signer: createSigner(settings.signingSecret),
     onUpgrade: routeUpgrades(http),
 
     async listen(port, host) {

@@ -22,10 +22,17 @@ export async function startDevPage({ server, appUrl }, { onExit }) {
         serverUrl: server.url,
         logins: server.seeded ? Object.values(TEST_LOGINS) : [],
         password: TEST_PASSWORD,
+        hasBox: Boolean(server.box),
       }),
     );
   });
   app.get("/mail", (_request, response) => response.json(server.mailbox.messages));
+  for (const fault of ["crash", "freeze"]) {
+    app.post(`/box/${fault}`, async (_request, response) => {
+      await server.box?.[fault]();
+      response.sendStatus(204);
+    });
+  }
   app.use(express.static(join(import.meta.dirname, "public")));
 
   const port = await freePort(server.port + 1);

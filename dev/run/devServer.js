@@ -65,11 +65,12 @@ export async function startDevServer({ lan, onExit }) {
   onExit(() => server.close({ drainMs: 0 }));
   await server.listen(port, lan ? "0.0.0.0" : "127.0.0.1");
 
-  if (seeded) {
-    await inviteGuest(services);
-    const serverUrl = `http://127.0.0.1:${port}`;
-    const players = await startDevPlayers({ serverUrl, db: services.db, dataDir });
-    onExit(players.stop);
-  }
-  return { url, host, port, mailbox, seeded, settingsFile };
+  const running = { url, host, port, mailbox, seeded, settingsFile };
+  if (!seeded) return running;
+
+  await inviteGuest(services);
+  const serverUrl = `http://127.0.0.1:${port}`;
+  const players = await startDevPlayers({ serverUrl, db: services.db, dataDir });
+  onExit(players.stop);
+  return { ...running, box: players.box };
 }

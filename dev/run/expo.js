@@ -20,7 +20,7 @@ async function fetchOnceUp(url) {
 async function warm(url) {
   const page = await (await fetchOnceUp(url)).text();
   const script = /<script src="([^"]+)"/.exec(page)?.[1].replaceAll("&amp;", "&");
-  const bundle = script && (await fetch(new URL(script, url)));
+  const bundle = script && (await fetchOnceUp(new URL(script, url)));
   await bundle?.arrayBuffer();
   if (!bundle?.ok) console.error("The app did not bundle. Fix the error above, then reload it.");
 }

@@ -10,7 +10,10 @@ await supervise(async (run) => {
 
   console.log("Bundling the app. The first time takes a minute or two.");
   const app = await startExpo({ apiUrl: server.url, host: server.host }, run);
-  await app.ready;
+  const started = Date.now();
+  const seconds = () => Math.round((Date.now() - started) / 1000);
+  const progress = setInterval(() => console.log(`Still bundling (${seconds()} s)`), 15_000);
+  await app.ready.finally(() => clearInterval(progress));
   const pageUrl = await startDevPage({ server, appUrl: app.url }, run);
 
   const places = [

@@ -3,9 +3,12 @@ import { ApiError } from "../errors/index.js";
 import { pruneLockouts } from "../limits/lockout.js";
 import { pruneRateLimits } from "../limits/rateLimit.js";
 
-export function addOperations({ route, routes, db, settings, onPrune }) {
+export function addOperations({ app, route, routes, db, settings, onPrune }) {
   onPrune((now) => pruneRateLimits(db, now));
   onPrune((now) => pruneLockouts(db, now));
+
+  // The bare domain is less to type on a television's remote.
+  app.get("/", (_request, response) => response.redirect("/display/"));
 
   route(
     {

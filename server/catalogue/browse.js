@@ -57,15 +57,20 @@ async function searchWorks(db, filters, words) {
   );
   if (newest.length === filters.limit) return newest;
 
-  return selectPage(
+  // EXISTS spares the index when the newest were all there is. OFFSET 0 keeps the planner from
+  // walking the whole catalogue in order instead.
+  const all = await selectPage(
     db,
     filters,
     (where, bind) =>
       `SELECT * FROM (
-         SELECT * FROM artworks WHERE word_endings(search_text) @@ ${bind(indexQuery(words))}::tsquery
+         SELECT * FROM artworks
+         WHERE word_endings(search_text) @@ ${bind(indexQuery(words))}::tsquery AND EXISTS (
+           SELECT FROM artworks WHERE ${where} ORDER BY ordinal DESC OFFSET ${NEWEST_WORKS})
          OFFSET 0
        ) matches WHERE ${where} AND search_text LIKE ALL (${bind(patterns)})`,
   );
+  return all.length > 0 ? all : newest;
 }
 
 /** Live works, newest first. With `q`, those whose title or artist holds each of its words. */

@@ -1,5 +1,5 @@
 import pg from "pg";
-import { SECOND } from "../../core/clock.js";
+import { MINUTE, SECOND } from "../../core/clock.js";
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -59,6 +59,8 @@ export function connect(url, { log, poolSize = 10 }) {
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: 10 * SECOND,
+    // Kept open, so that a command after a quiet spell pays for no new connection.
+    idleTimeoutMillis: 10 * MINUTE,
     keepAlive: true,
     types,
   });

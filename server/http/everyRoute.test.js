@@ -28,6 +28,7 @@ const TOKENS = {
 };
 
 const OPEN_PAGES = [
+  "GET /",
   "GET /invite",
   "GET /favicon.ico",
   "GET /fonts/fonts.css",

@@ -33,7 +33,7 @@ CREATE INDEX artworks_live_by_type ON artworks (type, ordinal) WHERE review_stat
 -- Every ending of every word, cut to six characters. A prefix search over endings finds any part
 -- of a word, of any length and in any script, whatever the database's locale.
 CREATE FUNCTION word_endings(words text) RETURNS tsvector
-  LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 10000
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 1000
   RETURN array_to_tsvector(ARRAY(
     SELECT substr(word, start, 6)
     FROM string_to_table(words, ' ') AS word, generate_series(1, length(word)) AS start

@@ -83,13 +83,13 @@ h1 {
     serif;
 }
 nav,
-dialog form {
+form {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
 }
 nav a,
-dialog button {
+form button {
   padding: 7px 16px;
   border: 1px solid var(--hairline);
   border-radius: 999px;
@@ -97,7 +97,7 @@ dialog button {
   text-decoration: none;
 }
 nav a:hover,
-dialog button:hover {
+form button:hover {
   border-color: var(--accent);
   color: var(--accent);
 }
@@ -122,6 +122,12 @@ h2 {
   margin-bottom: 8px;
   font-size: 14px;
   font-weight: 600;
+}
+form + h2 {
+  margin-top: 20px;
+}
+form button:active {
+  background: #ffaa0029;
 }
 ul {
   display: grid;
