@@ -1,8 +1,8 @@
 import { Router } from "express";
 import { signInInput } from "../../../core/accounts.js";
 import { DAY } from "../../../core/clock.js";
-import { checkCredentials } from "../../accounts/credentials.js";
-import { endSession, findSessionAccount, startSession } from "../../accounts/sessions.js";
+import { signIn } from "../../accounts/credentials.js";
+import { endSession, findSessionAccount } from "../../accounts/sessions.js";
 import { handleForm, isScripted, Refusal, refusePassword } from "../forms.js";
 import { render, speakTo } from "../render.js";
 
@@ -26,17 +26,19 @@ export function sessionPages(studio) {
     else render(response, "signIn");
   }
 
-  async function signIn(request, response) {
+  async function enter(request, response) {
     const { data } = signInInput.safeParse(request.body);
     if (!data) throw new Refusal({ password: "credentials" }, 401);
-    const account = await checkCredentials(studio, data, request).catch(refusePassword);
-    if (!account.access.artist) throw new Refusal({ email: "notArtist" }, 403);
-    const token = await startSession(db, account.id, clock.now());
+    const { account, token } = await signIn(studio, data, request).catch(refusePassword);
+    if (!account.access.artist) {
+      await endSession(db, token);
+      throw new Refusal({ email: "notArtist" }, 403);
+    }
     response.cookie(name, token, { ...cookie, maxAge: 14 * DAY });
     return "/studio";
   }
 
-  async function signOut(request, response) {
+  async function leave(request, response) {
     await endSession(db, tokenOf(request));
     response.clearCookie(name, cookie).redirect(303, "/studio/sign-in");
   }
@@ -52,7 +54,7 @@ export function sessionPages(studio) {
   return Router()
     .use(identify)
     .get("/sign-in", show)
-    .post("/sign-in", handleForm(show, signIn))
-    .post("/sign-out", signOut)
+    .post("/sign-in", handleForm(show, enter))
+    .post("/sign-out", leave)
     .use(requireArtist);
 }
