@@ -1,5 +1,7 @@
 import { clamp, lerp } from "./numbers.js";
 
+const MIDNIGHT_BLUE = "#001450";
+
 const byte = (value) => (256 + Math.round(value)).toString(16).slice(1);
 const channel = (colour, at) => parseInt(colour.slice(at, at + 2), 16);
 
@@ -62,7 +64,7 @@ export function byWeather(moment, fair, night, palettes) {
   const coats = Object.entries(palettes)
     .filter(([condition]) => moment[condition] > 0)
     .map(([condition, palette]) => [
-      glaze(palette, ["#000000", dark ** 2 * 0.34], [night, dark * 0.5]),
+      glaze(palette, [MIDNIGHT_BLUE, dark ** 2 * 0.42], [night, dark * 0.5]),
       moment[condition] * (1 - moment.lowSun * (condition === "cloud" ? 0.55 : 0.3)),
     ]);
   return glaze(fair, ...coats);

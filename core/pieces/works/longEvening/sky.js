@@ -68,7 +68,7 @@ export function paintSky({ stars, clouds, flock }, moment, palette, frame) {
   const moonAt = placed(-sun.across * 0.6 + 0.55, 12 - sun.altitude * 0.35);
   const open = 1 - ramp(0.2, 0.85, cover);
   const sunlight = ramp(-6, -2, sun.altitude) * Math.max(open, fog * 0.7);
-  const moonlight = night * Math.max(open, 0.16);
+  const moonlight = night * lerp(1, 0.1, cover ** 2);
   const disc = mix("#fffdf4", "#fff0c4", lowSun);
 
   const cloudLayer = (wisps, index) => {
