@@ -1,0 +1,3 @@
+import Downloads from "./Downloads";
+
+export const downloadRoutes = [{ name: "Downloads", component: Downloads, path: "downloads" }];
