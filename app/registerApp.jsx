@@ -11,4 +11,5 @@ export function registerApp(parts) {
   parts.screen.browse();
   const services = createServices({ clock: clockOf(globalThis), locale: readLocale(), ...parts });
   registerRootComponent(() => <App services={services} />);
+  return services;
 }

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "./clock.js";
+import { DAY, HOUR, SECOND } from "./clock.js";
 
 /**
  * A device's clock, corrected by the server's and never running backwards between contacts.
@@ -9,14 +9,15 @@ export function createTrustedTime(clock, saved) {
   let floor = { time: saved?.latest ?? 0, elapsed: clock.elapsed() };
 
   function now() {
-    const elapsed = clock.elapsed();
+    const [shown, elapsed] = [clock.now(), clock.elapsed()];
     const runOn = floor.time + (elapsed - floor.elapsed);
-    // A device that started years behind has since been put right, so its correction is void.
-    if (offset > DAY && clock.now() > runOn - HOUR) offset = 0;
-    const corrected = clock.now() + offset;
+    // A device that was far behind has since been put right, so its correction is void.
+    if (offset > DAY && shown > runOn - HOUR) offset = 0;
+    // A clock that was set back runs on from here, so that time spent switched off still counts.
+    if (shown + offset < runOn - SECOND) offset = runOn - shown;
     // The monotonic clock stops while a device sleeps, so the wall clock may move the floor up.
-    if (corrected > runOn) floor = { time: corrected, elapsed };
-    return Math.floor(Math.max(corrected, runOn));
+    if (shown + offset > runOn) floor = { time: shown + offset, elapsed };
+    return Math.floor(Math.max(shown + offset, runOn));
   }
 
   return {
@@ -25,6 +26,6 @@ export function createTrustedTime(clock, saved) {
       offset = serverTime - clock.now();
       floor = { time: serverTime, elapsed: clock.elapsed() };
     },
-    snapshot: () => ({ offset, latest: now() }),
+    snapshot: () => ({ latest: now(), offset }),
   };
 }

@@ -8,7 +8,8 @@ const apiUrl = globalThis.ORIEL_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 const { createParts } =
   Platform.OS === "web" ? require("./browser/parts.js") : require("../app/device/parts");
 
-registerApp({
+// The services are left within reach of a console, and of the test that walks every language.
+globalThis.oriel = registerApp({
   apiUrl,
   ...createParts({ sentryDsn: globalThis.ORIEL_SENTRY_DSN ?? process.env.EXPO_PUBLIC_SENTRY_DSN }),
 });

@@ -1,4 +1,3 @@
-import { MINUTE } from "../../core/clock.js";
 import { KEPT } from "../services/serverData";
 
 export const catalogueQuery = (api, { type, q }) => ({
@@ -18,8 +17,6 @@ export const artworkQuery = (api, id) => ({
 export const mediaLinkQuery = (api, id, viewing = "stream") => ({
   queryKey: ["mediaLink", id, viewing],
   queryFn: () => api.get(`/artworks/${id}/media`, { params: { rendition: "phone" } }),
-  staleTime: MINUTE,
-  gcTime: MINUTE,
-  refetchOnWindowFocus: false,
+  staleTime: Infinity,
   refetchOnReconnect: ({ state }) => state.status === "error",
 });

@@ -2,8 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import * as playlists from "../api/playlists";
 import { useServices } from "../context/ServicesContext";
-import { errorMessage } from "../utils/errorMessage";
-import { showToast } from "../utils/showToast";
+import { offerRetry } from "../utils/offerRetry";
 
 const EDITS = ["playlistEdit"];
 
@@ -46,8 +45,7 @@ export function usePlaylistEdits() {
     send(id, call).catch((error) => {
       client.setQueryData(queryKey, before);
       client.invalidateQueries({ queryKey });
-      const action = { label: t("common.retry"), onPress: () => showAtOnce(id, changes, call) };
-      showToast(errorMessage(error, t), { failed: true, action });
+      offerRetry(error, t, () => showAtOnce(id, changes, call));
     });
   }
 

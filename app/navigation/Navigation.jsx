@@ -1,5 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Portal } from "react-native-paper";
 import { useStore } from "zustand";
@@ -25,17 +26,23 @@ export default function Navigation({ onReady }) {
   const account = useStore(useServices().session.store, ({ user }) => user);
   useAnnouncement(useOnline() ? null : t("common.offlineBanner"));
   const accountKey = account?.id ?? "nobody";
+  // The link that launched the app is followed once, not again for each account.
+  const [launchedAs, setLaunchedAs] = useState(accountKey);
+  if (launchedAs && launchedAs !== accountKey) setLaunchedAs(null);
+  const home = { routes: [{ name: account ? "Tabs" : "SignIn" }] };
 
   return (
     <AccountContext value={account}>
+      {/* Keyed, so that no screen or sheet of one account is ever drawn for the next. */}
       <NavigationContainer
+        key={accountKey}
+        initialState={launchedAs ? undefined : home}
         theme={navigationTheme}
         linking={createLinking(Boolean(account))}
         documentTitle={{ formatter: () => t("common.appName") }}
         onReady={onReady}
       >
-        {/* Keyed, so that no screen or sheet of one account is ever drawn for the next. */}
-        <Portal.Host key={accountKey}>
+        <Portal.Host>
           <BehindSheets>
             <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
               {account ? (
@@ -51,12 +58,12 @@ export default function Navigation({ onReady }) {
                   <Stack.Screen name="ForgotPassword" component={ForgotPassword} />
                 </>
               )}
-              <Stack.Screen name="Invite" component={Invite} navigationKey={accountKey} />
+              <Stack.Screen name="Invite" component={Invite} />
             </Stack.Navigator>
           </BehindSheets>
         </Portal.Host>
-        <Toasts />
       </NavigationContainer>
+      <Toasts />
     </AccountContext>
   );
 }

@@ -31,8 +31,8 @@ export default function FeaturedPiece({ artwork, paused, onLayout }) {
         style={[styles.piece, wide && styles.widePiece]}
       />
       <LinearGradient
-        colors={["transparent", colors.shade]}
-        locations={[0.55, 1]}
+        colors={["transparent", colors.scrim]}
+        locations={[0.5, 1]}
         style={[StyleSheet.absoluteFill, styles.caption]}
       >
         <Text variant="workTitle" numberOfLines={2}>

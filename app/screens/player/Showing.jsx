@@ -6,11 +6,14 @@ import { useFadingControls } from "../../hooks/useFadingControls";
 import styles from "./Showing.styles";
 import Turn from "./Turn";
 
+// A film is framed by its artist; a piece composes itself for the view.
+const NATURAL_FIT = { video: "contain", realtime: "cover" };
+
 /** Works shown full screen one after another, keeping the viewer's settings between them. */
 export default function Showing({ works, playlist, skipped }) {
   const { screen } = useServices();
   const [chosenId, setChosenId] = useState(works[0].id);
-  const [view, setView] = useState({ paused: false, muted: false, fit: "contain", rotation: 0 });
+  const [view, setView] = useState({ paused: false, muted: false, rotation: 0 });
   const controls = useFadingControls({ pinned: view.paused });
   useEffect(() => screen.watch(), [screen]);
 
@@ -27,7 +30,7 @@ export default function Showing({ works, playlist, skipped }) {
         key={works[index].id}
         artwork={works[index]}
         place={playlist && { playlist, skipped, position: index + 1, total: works.length }}
-        view={view}
+        view={{ fit: NATURAL_FIT[works[index].type], ...view }}
         controls={controls}
         onView={(changes) => setView({ ...view, ...changes })}
         onStep={works.length > 1 ? step : undefined}

@@ -75,6 +75,8 @@ export default function WorkPlayback({
             <Image
               accessibilityLabel=""
               source={storedPicture ?? artwork.thumbUrl}
+              placeholder={artwork.placeholder && { blurhash: artwork.placeholder }}
+              placeholderContentFit="cover"
               contentFit={fit}
               style={StyleSheet.absoluteFill}
             />

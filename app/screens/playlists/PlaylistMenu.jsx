@@ -32,7 +32,7 @@ export default function PlaylistMenu({ playlist, sheet, onSheet }) {
       <MenuSheet
         title={playlist.name}
         items={[
-          { icon: "pencil-outline", title: t("common.rename"), onPress: () => onSheet("rename") },
+          { icon: "create-outline", title: t("common.rename"), onPress: () => onSheet("rename") },
           {
             icon: "trash-outline",
             title: t("playlists.delete"),

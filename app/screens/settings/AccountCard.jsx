@@ -51,7 +51,7 @@ export default function AccountCard() {
           </Text>
         </View>
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           size={20}
           tone="secondary"
           label={t("settings.changeName")}

@@ -16,6 +16,8 @@ export async function openPhone(browser, { apiUrl, session, path = "/", prepare,
     ...options,
   });
   context.setDefaultTimeout(PATIENCE_MS);
+  // A page opened in airplane mode did not come from loopback, so it needs leave to call there.
+  await context.grantPermissions(["local-network-access"]);
   await context.addInitScript(handOver, {
     origin,
     apiUrl,
