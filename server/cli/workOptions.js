@@ -12,13 +12,13 @@ const reader = (field, rule) => (text) => {
   return data;
 };
 
-const readTitle = reader("title", `A title has 1 to ${WORK_TEXT_LIMITS.title} characters.`);
-const readDescription = reader(
+export const readTitle = reader("title", `A title has 1 to ${WORK_TEXT_LIMITS.title} characters.`);
+export const readDescription = reader(
   "description",
   `A description has at most ${WORK_TEXT_LIMITS.description} characters.`,
 );
 
-function readLanguage(text) {
+export function readLanguage(text) {
   try {
     const [tag] = Intl.getCanonicalLocales(text.trim().replaceAll("_", "-"));
     return workText.shape.sourceLang.parse(languageNames.of(tag) && tag);

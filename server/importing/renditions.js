@@ -14,9 +14,9 @@ export const PREVIEW = {
 
 /** Output arguments for H.264 and AAC with the index first and none of the source's metadata. */
 export function mp4Output(path, quality) {
-  const { crf, maxMbps, kbps, preset = "medium", keyframeSeconds = 4 } = quality;
+  const { crf, maxMbps, kbps, keyframeSeconds = 4 } = quality;
   return [
-    ["-c:v", "libx264", "-profile:v", "high", "-preset", preset, "-crf", crf],
+    ["-c:v", "libx264", "-profile:v", "high", "-preset", "medium", "-crf", crf],
     ["-maxrate", `${maxMbps}M`, "-bufsize", `${maxMbps * 2}M`, "-fpsmax", 60],
     // Spends bits on dark, smooth areas, where slow art shows banding first.
     ["-aq-mode", "autovariance-biased"],
