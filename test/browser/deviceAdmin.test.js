@@ -12,6 +12,8 @@ import { sessionOf } from "./harness/session.js";
 
 const t = await startTestServer({ clock: createRunningClock() });
 const owner = await t.make.account({ password: "north window" });
+const works = [await t.make.artwork({ title: "Tide" }), await t.make.artwork({ title: "Ember" })];
+const playlist = await t.make.playlist(owner, { name: "Evenings", works });
 const operator = await createPublisher(t);
 const box = await startScriptedBox(t, owner, { withDisplay: true, publicKey: operator.publicKey });
 const screenPath = `/screens/${box.player.id}`;
@@ -28,6 +30,15 @@ after(async () => {
   await Promise.all([browser.close(), box.stop()]);
   await t.close();
 });
+
+async function openScreenDetail() {
+  if (await phone.heading("Device Admin").isVisible()) await phone.tap("Back");
+}
+
+async function openDeviceAdmin() {
+  await openScreenDetail();
+  await phone.tap(/^Device Admin/);
+}
 
 async function enter(pin, submit = "Unlock") {
   for (const digit of pin) await phone.tap(digit);
@@ -59,6 +70,7 @@ test("an update is found, applied with progress, and a rollback is explained", a
 });
 
 test("with auto-recovery off a crash is shown, and turning it on recovers", async () => {
+  await openDeviceAdmin();
   await phone.toggle(/^Auto-recovery/).click();
   await until(async () => !(await box.admin.read()).autoRecovery);
   await box.browser.crash();
@@ -70,9 +82,7 @@ test("with auto-recovery off a crash is shown, and turning it on recovers", asyn
 });
 
 test("a playlist is stored on request, and can then be the exhibition", async () => {
-  const works = [await t.make.artwork({ title: "Tide" }), await t.make.artwork({ title: "Ember" })];
-  const playlist = await t.make.playlist(owner, { name: "Evenings", works });
-  await phone.open(`${screenPath}/admin`);
+  await openDeviceAdmin();
   await phone.toggle(/^Offline exhibition/).click();
   await phone.see("Missing: Tide · Ember");
   assert.equal(await phone.radio(/Evenings/).count(), 0);
@@ -85,6 +95,7 @@ test("a playlist is stored on request, and can then be the exhibition", async ()
 });
 
 test("a new PIN has to be entered twice alike", async () => {
+  await openDeviceAdmin();
   await phone.tap(/^Set a PIN/);
   assert.equal(await phone.button("Continue").isDisabled(), true);
   await enter("2468", "Continue");
@@ -98,7 +109,7 @@ test("a new PIN has to be entered twice alike", async () => {
 
 test("acceptance 9: admin PIN lockout", async () => {
   await box.admin.setPin("2468");
-  await phone.open(`${screenPath}/admin`);
+  await openDeviceAdmin();
   await enter("1111");
   await phone.see("Wrong PIN. 2 tries left.");
   await enter("2222");
@@ -109,29 +120,32 @@ test("acceptance 9: admin PIN lockout", async () => {
   const lockedFrom = Date.parse((await box.admin.read()).lockedUntil) - 60 * SECOND;
   assert.ok(lockedFrom >= lastTry && lockedFrom <= t.clock.now());
 
-  await phone.page.reload();
+  await phone.open(screenPath);
+  await openDeviceAdmin();
   await phone.see("Too many wrong tries");
   assert.equal(await phone.button("2").isDisabled(), true);
   assert.equal(outcome(await box.admin.unlock("2468")), "429 pin_locked");
 
   await t.clock.jump(60 * SECOND);
-  await phone.page.reload();
+  await openDeviceAdmin();
   await enter("2468");
   await phone.see("Software");
 });
 
 test("a forgotten PIN is reset with the password, and a new one is offered", async () => {
-  await phone.page.reload();
+  await openDeviceAdmin();
   await phone.tap("Forgot PIN?");
   await phone.field("Account password").fill("north window");
   await phone.tap("Reset PIN");
   await phone.see("Choose 4 to 8 digits");
   assert.equal((await box.admin.read()).pinSet, false);
+  await phone.tap("Close");
+  await phone.button(/^Set a PIN/).waitFor();
 });
 
 test("unpairing asks for the PIN", async () => {
   await box.admin.setPin("1357");
-  await phone.open(screenPath);
+  await openScreenDetail();
   await phone.tap("More");
   await phone.tap(/^Unpair/);
   await enter("1357");

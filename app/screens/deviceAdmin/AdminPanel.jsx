@@ -29,13 +29,19 @@ function Trouble({ admin, player }) {
 export default function AdminPanel({ admin, player }) {
   const { t } = useTranslation();
   const pass = useAdminPass(player.id);
-  const [choosingPin, setChoosingPin] = useState(false);
-  const choosePin = () => setChoosingPin(true);
-  const closePinSheet = () => setChoosingPin(false);
+  const [pinSheet, setPinSheet] = useState(null);
+  const choosePin = () => setPinSheet({});
+  const choosePinAfterReset = () => setPinSheet({ note: t("deviceAdmin.pin.removed") });
+  const closePinSheet = () => setPinSheet(null);
 
   if (admin.pinSet && !pass.isHeld) {
     return (
-      <PinUnlock admin={admin} name={player.name} onUnlocked={pass.grant} onReset={choosePin} />
+      <PinUnlock
+        admin={admin}
+        name={player.name}
+        onUnlocked={pass.grant}
+        onReset={choosePinAfterReset}
+      />
     );
   }
   return (
@@ -51,8 +57,8 @@ export default function AdminPanel({ admin, player }) {
       <RecoverySection admin={admin} pass={pass} />
       <RecentRecoveries faults={admin.faults} />
       <PinSection admin={admin} pass={pass} onChoosePin={choosePin} />
-      <Sheet visible={choosingPin} title={t("deviceAdmin.pin.new")} onClose={closePinSheet}>
-        <NewPinForm admin={admin} pass={pass} onSaved={closePinSheet} />
+      <Sheet visible={pinSheet !== null} title={t("deviceAdmin.pin.new")} onClose={closePinSheet}>
+        <NewPinForm admin={admin} pass={pass} note={pinSheet?.note} onSaved={closePinSheet} />
       </Sheet>
     </>
   );

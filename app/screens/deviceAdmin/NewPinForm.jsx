@@ -10,7 +10,7 @@ import PinPad from "./PinPad";
 import { useAdminRecord } from "./useAdminRecord";
 
 /** Takes a new PIN twice, and saves it if both agree. */
-export default function NewPinForm({ admin, pass, onSaved }) {
+export default function NewPinForm({ admin, pass, note, onSaved }) {
   const { t } = useTranslation();
   const { api } = useServices();
   const record = useAdminRecord(admin.playerId);
@@ -39,6 +39,7 @@ export default function NewPinForm({ admin, pass, onSaved }) {
     <PinPad
       prompt={first ? t("deviceAdmin.pin.repeat") : choose}
       problem={mismatched ? t("deviceAdmin.pin.mismatch") : failure}
+      note={first ? null : note}
       submitLabel={first ? t("common.save") : t("deviceAdmin.pin.continue")}
       busy={save.isPending}
       onSubmit={submit}

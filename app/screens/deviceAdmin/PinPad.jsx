@@ -15,7 +15,7 @@ const ROWS = [
   ["4", "5", "6"],
   ["7", "8", "9"],
 ];
-const SHORT_SCREEN = 700;
+const SHORT_SCREEN = 760;
 
 /** A keypad for 4 to 8 digits. `problem` is said aloud and shakes the dots; `note` is quiet. */
 export default function PinPad({

@@ -9,7 +9,6 @@ import FormField from "../../components/FormField";
 import Text from "../../components/Text";
 import { useServices } from "../../context/ServicesContext";
 import { errorMessage } from "../../utils/errorMessage";
-import { showToast } from "../../utils/showToast";
 import { useAdminRecord } from "./useAdminRecord";
 
 export default function PinResetForm({ playerId, onReset, onCancel }) {
@@ -24,7 +23,6 @@ export default function PinResetForm({ playerId, onReset, onCancel }) {
     mutationFn: ({ password }) => resetPin(api, playerId, password),
     onSuccess() {
       record.amend({ pinSet: false, lockedUntil: null });
-      showToast(t("deviceAdmin.pin.removed"));
       onReset();
     },
   });
