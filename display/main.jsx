@@ -14,7 +14,8 @@ const clock = clockOf(window);
 const host = window.orielHost;
 const canStore = canStoreWorks();
 // One browser can drive several screens: each `?screen=` name is a device of its own.
-const storageName = `oriel-display:${new URLSearchParams(location.search).get("screen") ?? ""}`;
+const screenName = new URLSearchParams(location.search).get("screen") || "main";
+const storageName = `oriel-display-${encodeURIComponent(screenName)}`;
 
 const stageElement = Object.assign(document.createElement("div"), { className: "stage" });
 let view = { stageElement, artwork: null, covered: false };

@@ -36,8 +36,8 @@ export function createSimulatedFiles({ capacityBytes = 64e9 } = {}) {
   return {
     freeBytes,
     list: async () => [...files.values()],
-    isIntact: async (sha256) => files.has(sha256),
-    remove: async (sha256) => files.delete(sha256),
+    isIntact: async ({ sha256 }) => files.has(sha256),
+    remove: async ({ sha256 }) => files.delete(sha256),
     async save({ sha256, bytes }) {
       if (bytes > (await freeBytes())) throw new DOMException("Disk full", "QuotaExceededError");
       files.set(sha256, { sha256, bytes, blob: { size: bytes } });

@@ -4,6 +4,7 @@ const FIRST_RETRY_MS = 5 * SECOND;
 const AUDIT_EVERY_MS = 10 * MINUTE;
 
 const isVideo = (artwork) => artwork.type === "video";
+const isWhole = (file) => file.blob.size === file.bytes;
 const bytesOf = (files) => files.reduce((sum, file) => sum + file.bytes, 0);
 
 /**
@@ -25,17 +26,16 @@ export async function openLibrary({ files, api, clock }) {
   const holds = (artwork) => !isVideo(artwork) || held.has(artwork.sha256);
   const inTurn = (task) => (work = work.then(task).catch(console.warn));
 
-  async function drop(sha256) {
-    held.delete(sha256);
-    await files.remove(sha256);
+  async function drop(file) {
+    held.delete(file.sha256);
+    await files.remove(file);
   }
 
   async function audit() {
     const found = await files.list();
-    held = new Map(found.map((file) => [file.sha256, file]));
+    held = new Map(found.filter(isWhole).map((file) => [file.sha256, file]));
     verified.clear();
-    const cutShort = found.filter((file) => file.blob.size !== file.bytes);
-    await Promise.all(cutShort.map((file) => drop(file.sha256)));
+    await Promise.all(found.filter((file) => !isWhole(file)).map(files.remove));
   }
 
   /** Drops what is no longer needed, oldest first, then what is needed later than `artwork`. */
@@ -49,7 +49,7 @@ export async function openLibrary({ files, api, clock }) {
     let freed = 0;
     for (const file of bytesOf(all) >= bytes ? all : unneeded) {
       if (freed >= bytes) break;
-      await drop(file.sha256);
+      await drop(file);
       freed += file.bytes;
     }
     return freed > 0;
@@ -108,17 +108,18 @@ export async function openLibrary({ files, api, clock }) {
 
     /** For a file that would not play. The fault may be the decoder's, so its bytes decide. */
     async verify({ sha256 }) {
-      if (!held.has(sha256) || verified.has(sha256)) return;
+      const file = held.get(sha256);
+      if (!file || verified.has(sha256)) return;
       verified.add(sha256);
-      if (await files.isIntact(sha256)) return;
-      await drop(sha256);
+      if (await files.isIntact(file)) return;
+      await drop(file);
       await inTurn(fill);
     },
 
     clear() {
       wanted = [];
       download?.cancel.abort();
-      return inTurn(() => Promise.all([...held.keys()].map(drop)));
+      return inTurn(() => Promise.all([...held.values()].map(drop)));
     },
 
     report: () => ({

@@ -87,13 +87,13 @@ test("tries a failed download again by itself", async () => {
 test("notices, while running, a file that has gone from the disk", async () => {
   const { library, files, server, clock } = await setUp();
   await library.want([a, b]);
-  await files.remove(a.sha256);
+  await files.remove(a);
   await clock.advance(10 * MINUTE);
   assert.deepEqual(server.fetched, ["a", "b", "a"]);
 });
 
 test("fetches a file that would not play again only if its bytes are wrong", async () => {
-  const { library, server } = await setUp({ isIntact: async (sha256) => sha256 !== b.sha256 });
+  const { library, server } = await setUp({ isIntact: async ({ sha256 }) => sha256 !== b.sha256 });
   await library.want([a, b]);
   await library.verify(a);
   await library.verify(b);

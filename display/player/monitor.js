@@ -55,9 +55,12 @@ export function createMonitor({ stage, clock, onPlayed }) {
       stage.reload();
     }
 
+    // A browser may put off loading a video until its tab is looked at.
+    const onScreen = sample.hidden ? cue?.artwork : cue && artwork;
     return {
       status,
-      nowPlaying: cue && artwork ? artwork.id : null,
+      nowPlaying: onScreen?.id ?? null,
+      stillMs: elapsed - healthyAt,
       // The holding picture stands in for a work that cannot be had, and a restart would not help.
       showing: artwork ? status !== "error" : !cue || sample.failed,
     };

@@ -32,7 +32,12 @@ function setUp(artwork) {
 for (const artwork of [film, piece]) {
   test(`a ${artwork.id} is playing, and earns its time, while its frames advance`, () => {
     const { run, tally } = setUp(artwork);
-    assert.deepEqual(run(10), { status: "playing", nowPlaying: artwork.id, showing: true });
+    assert.deepEqual(run(10), {
+      status: "playing",
+      nowPlaying: artwork.id,
+      stillMs: 0,
+      showing: true,
+    });
     assert.deepEqual(tally, { playedMs: 10 * SECOND, reloads: 0 });
   });
 
@@ -58,6 +63,7 @@ test("a stall is an error after 10 s, and is reloaded every 10 s until it recove
   assert.deepEqual(run(0.25, { runs: false }), {
     status: "error",
     nowPlaying: "film",
+    stillMs: 10 * SECOND,
     showing: false,
   });
   run(20, { runs: false });
@@ -79,6 +85,7 @@ test("a work that cannot be had is an error that restarting the browser would no
   assert.deepEqual(run(9, { runs: false, cue }), {
     status: "error",
     nowPlaying: null,
+    stillMs: 10 * SECOND,
     showing: true,
   });
 });

@@ -40,7 +40,7 @@ export async function startPlayer(parts) {
 
   let state = { ...BLANK_STATE, ...memory.get("state") };
   let unreachableSince = 0;
-  let showing = false;
+  let health = { showing: false, stillMs: 0 };
   let cancelTick = clock.after(FIRST_CONTACT_MS, tick);
 
   function tick() {
@@ -50,8 +50,8 @@ export async function startPlayer(parts) {
     cancelTick = clock.after(Math.min(TICK_MS, due.changesInMs), tick);
     stage.show(due);
 
-    const health = check(due.cue);
-    showing = health.showing;
+    health = check(due.cue);
+    const { showing } = health;
     onView({ state, connected, showing, hasWeather: weather.at(state.place) !== null });
     if (!connected) return;
     reporter.update(health);
@@ -127,7 +127,8 @@ export async function startPlayer(parts) {
   host?.attach(() => ({
     identity: memory.get("identity"),
     connected: unreachableSince === null,
-    showing,
+    showing: health.showing,
+    stillMs: health.stillMs,
     admin: state.admin,
   }));
 

@@ -1,6 +1,7 @@
 import { sha256 as hasher } from "@noble/hashes/sha2.js";
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { SECOND } from "../../core/clock.js";
+import { openFolder } from "./openFolder.js";
 
 const SILENCE_MS = 30 * SECOND;
 
@@ -20,8 +21,8 @@ function verifying(sha256, onChunk) {
 }
 
 const tasks = {
-  // The cache takes a response whole or not at all, so only a verified file is ever in it.
-  async save({ cacheName, key, url, sha256, bytes }) {
+  // Written bytes reach the file only when the stream ends well, so a whole file is a verified one.
+  async save({ folderName, name, url, sha256, bytes }) {
     const connection = new AbortController();
     let received = 0;
     let heardAt = performance.now();
@@ -38,18 +39,19 @@ const tasks = {
         heardAt = performance.now();
       }),
     );
-    const headers = { "Content-Type": "video/mp4", "X-Sha256": sha256, "X-Bytes": bytes };
-    await (await caches.open(cacheName)).put(key, new Response(body, { headers }));
+    const file = await (await openFolder(folderName)).getFileHandle(name, { create: true });
+    await body.pipeTo(await file.createWritable());
   },
 
-  isIntact: ({ cacheName, key, sha256 }) =>
-    caches
-      .match(key, { cacheName })
-      .then(({ body }) => body.pipeThrough(verifying(sha256)).pipeTo(new WritableStream()))
-      .then(
-        () => true,
-        () => false,
-      ),
+  async isIntact({ folderName, name, sha256 }) {
+    try {
+      const file = await (await (await openFolder(folderName)).getFileHandle(name)).getFile();
+      await file.stream().pipeThrough(verifying(sha256)).pipeTo(new WritableStream());
+      return true;
+    } catch {
+      return false;
+    }
+  },
 };
 
 self.onmessage = ({ data: job }) =>

@@ -1,7 +1,14 @@
+import { openFolder } from "./openFolder.js";
+
 // Left free, so that the screen's own records can always be written.
 const RESERVE_BYTES = 4 * 1024 * 1024;
 
-export const canStoreWorks = () => "caches" in window && "serviceWorker" in navigator;
+export const canStoreWorks = () =>
+  "FileSystemWritableFileStream" in window && "serviceWorker" in navigator;
+
+function unlessGone(error) {
+  if (error.name !== "NotFoundError") throw error;
+}
 
 /** Fetching and hashing happen in a worker, so that the picture never waits for them. */
 function inWorker(job, onProgress, signal) {
@@ -20,34 +27,34 @@ function inWorker(job, onProgress, signal) {
   }).finally(() => worker.terminate());
 }
 
-/** Video files in Cache Storage, by SHA-256. Their blobs are handles to the disk, not bytes. */
-export function openWorkFiles(cacheName) {
-  const keyOf = (sha256) => `/display/works/${sha256}`;
+async function read(handle) {
+  const [sha256, bytes] = handle.name.split("-");
+  return { name: handle.name, sha256, bytes: Number(bytes), blob: await handle.getFile() };
+}
 
-  async function read(key) {
-    const response = await caches.match(key, { cacheName });
-    return {
-      sha256: response.headers.get("X-Sha256"),
-      bytes: Number(response.headers.get("X-Bytes")),
-      // A file that the disk has lost reads as empty, and is then dropped as cut short.
-      blob: await response.blob().catch(() => new Blob()),
-    };
-  }
+/**
+ * Video files in the origin's private file system, each named by its SHA-256 and size. Cache
+ * Storage would not do: it frees a deleted file's space only after a garbage collection.
+ */
+export function openWorkFiles(folderName) {
+  const folder = () => openFolder(folderName);
 
   return {
     /** Oldest first. */
     async list() {
-      const keys = await (await caches.open(cacheName)).keys();
-      const files = await Promise.allSettled(keys.map(read));
-      return files.flatMap((file) => file.value ?? []);
+      const reading = [];
+      for await (const handle of (await folder()).values())
+        reading.push(read(handle).catch(() => []));
+      const files = (await Promise.all(reading)).flat();
+      return files.sort((one, other) => one.blob.lastModified - other.blob.lastModified);
     },
-    async save(file, onProgress, signal) {
-      const key = keyOf(file.sha256);
-      await inWorker({ task: "save", cacheName, key, ...file }, onProgress, signal);
-      return read(key);
+    async save({ url, sha256, bytes }, onProgress, signal) {
+      const name = `${sha256}-${bytes}`;
+      await inWorker({ task: "save", folderName, name, url, sha256, bytes }, onProgress, signal);
+      return read(await (await folder()).getFileHandle(name));
     },
-    isIntact: (sha256) => inWorker({ task: "isIntact", cacheName, key: keyOf(sha256), sha256 }),
-    remove: async (sha256) => (await caches.open(cacheName)).delete(keyOf(sha256)),
+    isIntact: ({ name, sha256 }) => inWorker({ task: "isIntact", folderName, name, sha256 }),
+    remove: async ({ name }) => (await folder()).removeEntry(name).catch(unlessGone),
     async freeBytes() {
       const { quota, usage } = await navigator.storage.estimate();
       return quota - usage - RESERVE_BYTES;

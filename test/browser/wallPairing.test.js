@@ -41,8 +41,8 @@ describeWall("pairing a wall", (it) => {
     await venue.owner.api.delete(`/players/${wall.player.id}`);
     assert.notEqual(await wall.code(), firstCode);
     await wall.showsHoldingPicture();
-    const storedWorks = async () => (await (await caches.open("oriel-display:")).keys()).length;
-    await eventually(async () => assert.equal(await wall.page.evaluate(storedWorks), 0));
+    const isEmpty = async (folder) => (await folder.keys().next()).done;
+    await eventually(async () => assert.ok(await (await wall.worksFolder()).evaluate(isEmpty)));
     assert.deepEqual(complaints, []);
   });
 

@@ -107,7 +107,7 @@ describeWall("a wall's playback", (it) => {
     const red = await venue.work("red");
     const wall = await venue.pairedWall({
       async prepare(page) {
-        await page.addInitScript(() => delete window.caches);
+        await page.addInitScript(() => delete window.FileSystemWritableFileStream);
         let expired;
         await page.route("**/media/*/*", (route) => {
           expired ??= route.request().url();

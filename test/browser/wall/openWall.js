@@ -27,6 +27,11 @@ export function wallOn(page) {
     /** Set by `pair`. */
     player: null,
     video: (artwork) => slotOf(artwork).locator("video").last(),
+    /** A handle on the folder in which the page stores its works. */
+    worksFolder: () =>
+      page.evaluateHandle(async () =>
+        (await navigator.storage.getDirectory()).getDirectoryHandle("oriel-display-main"),
+      ),
     close: () => page.context().close(),
 
     async code() {

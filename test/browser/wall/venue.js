@@ -38,6 +38,11 @@ export async function openVenue(browser, { account, ...serverOptions } = {}) {
       if (status >= 400) throw new Error(body.error.message);
     },
 
+    async askToStore(wall, works) {
+      const storePlaylistIds = [(await venue.playlist(works)).id];
+      await owner.api.patch(`/players/${wall.player.id}`, { storePlaylistIds });
+    },
+
     async newWall({ url = server.url, ...options } = {}) {
       const wall = await openWall(browser, url, options);
       walls.push(wall);
