@@ -24,8 +24,17 @@ export function usePlayers(filter) {
     placeholderData: keepPreviousData,
     subscribed: useInSight(),
   });
-  const { hasNextPage, fetchNextPage } = query;
-  return { query, loadMore: () => hasNextPage && fetchNextPage({ cancelRefetch: false }) };
+  const { data, hasNextPage, fetchNextPage } = query;
+
+  async function loadMore() {
+    if (!hasNextPage) return;
+    const after = await fetchNextPage({ cancelRefetch: false });
+    // A refresh was under way, and answered in its place.
+    if (after.isSuccess && after.data.length === data.length)
+      fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { query, loadMore };
 }
 
 /** The list of screens with its search box, which is offered once there are many. */

@@ -10,6 +10,14 @@ export function refreshScreens(client) {
   return Promise.all(keys.map((queryKey) => client.invalidateQueries({ queryKey })));
 }
 
+/** Waits for the screens that are on their way, whose answers would overwrite newer ones. */
+export function screensArrived(client) {
+  const fetching = client
+    .getQueryCache()
+    .findAll({ queryKey: playersKey, fetchStatus: "fetching" });
+  return Promise.allSettled(fetching.map(({ promise }) => promise));
+}
+
 // A venue's screens change works all the time, so only the rows that changed are fetched.
 async function refreshRows(client, api, changed) {
   client.invalidateQueries({ queryKey: playerListsKey, type: "inactive", refetchType: "none" });
@@ -28,6 +36,7 @@ async function refreshRows(client, api, changed) {
     ...page,
     items: page.items.map((row) => fresh.get(row.id) ?? row),
   });
+  await screensArrived(client);
   client.setQueriesData(inSight, (list) => list && { ...list, pages: list.pages.map(refreshed) });
 }
 

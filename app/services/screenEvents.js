@@ -1,6 +1,6 @@
 import { AppState } from "react-native";
 import { listenToEvents } from "./eventSocket";
-import { refreshPlayers, refreshScreens } from "./screenCache";
+import { refreshPlayers, refreshScreens, screensArrived } from "./screenCache";
 
 const REST_MS = 400;
 
@@ -15,6 +15,7 @@ export function createScreenEvents(services) {
   async function refresh() {
     refreshing = true;
     while (changes.length > 0) {
+      await screensArrived(serverData.client);
       const round = changes.includes(null)
         ? refreshScreens(serverData.client)
         : refreshPlayers(serverData.client, api, changes.flat());

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { COMMAND_TIMEOUT_MS } from "../../core/commands.js";
 import { until } from "../screens/sockets.js";
-import { command, switchOff } from "../screens/walls.js";
+import { command, registerDevice, switchOff } from "../screens/walls.js";
 import { setScene } from "./harness/scene.js";
 import { playsPast } from "./harness/video.js";
 import { checked, listed, row, scriptedWall } from "./screens/helpers.js";
@@ -20,7 +20,8 @@ async function hallOf(account, t) {
   return wall;
 }
 
-const detailOf = (account, { id }) => phoneOf(account, { path: `/screens/${id}` });
+const detailOf = (account, { id }) =>
+  phoneOf(account, { path: `/screens/${id}`, reducedMotion: "reduce" });
 
 test("acceptance 6: fit and rotation", async (t) => {
   const account = await server.make.account();
@@ -157,4 +158,18 @@ test("name, sound, label, city and stored playlists reach the wall", async () =>
     [state.sound, state.label, state.place.tz, state.storePlaylistIds],
     [true, false, "Asia/Seoul", [id]],
   );
+});
+
+test("among many screens, search finds one without its accent", async () => {
+  const account = await server.make.account();
+  for (const name of [..."ABCDEFGHIJ", "Café"]) {
+    await account.api.post("/pairing", { code: (await registerDevice(server)).code, name });
+  }
+  const phone = await phoneOf(account, { path: "/screens" });
+
+  await phone.field("Search screens").fill("cellar");
+  await phone.see("No screens match");
+  await phone.field("Search screens").fill("CAFE");
+  await phone.see("Café");
+  assert.equal(await phone.text(/^Offline/).count(), 1);
 });

@@ -35,17 +35,13 @@ function Editor({ params, timetable, onDuplicate }) {
 export default function ScheduleEditor({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const query = useTimetable(params);
+  // The form keeps what it holds, and without its id saves that as a new entry.
+  const duplicate = () => navigation.setParams({ id: undefined });
 
   return (
     <Screen title={params.id ? t("schedules.edit") : t("schedules.new")}>
       <QueryView query={query}>
-        {(timetable) => (
-          <Editor
-            params={params}
-            timetable={timetable}
-            onDuplicate={() => navigation.setParams({ id: undefined })}
-          />
-        )}
+        {(timetable) => <Editor params={params} timetable={timetable} onDuplicate={duplicate} />}
       </QueryView>
     </Screen>
   );

@@ -19,6 +19,8 @@ import { useMinute } from "../screens/useMinute";
 import { phoneZone, zoneCity } from "./scheduleWords";
 import { useScheduleWords } from "./useScheduleWords";
 
+const isSameZone = (one, other) => zoneCity(one).toLowerCase() === zoneCity(other).toLowerCase();
+
 // People know their city better than its zone, so zones are found through the cities in them.
 function ZoneChoices({ value, suggested, onChoose }) {
   const { t } = useTranslation();
@@ -70,8 +72,6 @@ function ZoneChoices({ value, suggested, onChoose }) {
     </>
   );
 }
-
-const isSameZone = (one, other) => zoneCity(one).toLowerCase() === zoneCity(other).toLowerCase();
 
 export default function ZoneField({ value, suggested, onChange }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, glow, radii, sizes, space } from "../../theme";
+import { colors, radii, sizes, space } from "../../theme";
 
 const across = { position: "absolute", left: 0, right: 0 };
 
@@ -19,7 +19,13 @@ export default StyleSheet.create({
     backgroundColor: colors.raised,
   },
   behind: { opacity: 0.35, borderStyle: "dashed", borderColor: colors.text, pointerEvents: "none" },
-  now: { ...across, height: 2, backgroundColor: colors.accent, pointerEvents: "none", ...glow },
+  now: {
+    ...across,
+    height: 2,
+    backgroundColor: colors.accent,
+    pointerEvents: "none",
+    boxShadow: `0 0 0 1.5px ${colors.ground}`,
+  },
   hour: { ...across, borderTopWidth: 1, borderColor: colors.hairline },
   freeHour: { alignItems: "flex-end", justifyContent: "center", paddingRight: space.md },
   pressedHour: { backgroundColor: colors.accentWash },

@@ -29,8 +29,8 @@ export default function NowShowing({ player, remote, named }) {
   const format = useFormat();
   const now = useNow(useInSight() ? PROGRESS_STEP_MS : null);
   const { state } = remote;
-  const unreachableSince = isOnline(player) ? null : Date.parse(player.lastSeen);
-  const programme = programmeAt(state, now, { unreachableSince });
+  // What an offline wall shows is unknown, so its mirror stays where it was last seen.
+  const programme = programmeAt(state, isOnline(player) ? now : Date.parse(player.lastSeen));
   const { artwork, playlistId, index, count } = programme;
   const status = t(`screens.status.${shownStatus(player, programme)}`);
   useAnnouncement(status);

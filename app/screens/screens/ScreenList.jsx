@@ -49,6 +49,8 @@ export default function ScreenList({
 
   return (
     <FlashList
+      // Each search starts from the top.
+      key={search.q}
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={typeOf}
