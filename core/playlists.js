@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-export const MAX_PLAYLIST_NAME_LENGTH = 60;
+const MAX_PLAYLIST_NAME_LENGTH = 60;
 export const MAX_PLAYLIST_ITEMS = 1000;
 export const MAX_PLAYLISTS = 1000;
-export const MAX_STAY_MINUTES = 24 * 60;
+const MAX_STAY_MINUTES = 24 * 60;
 
 const artworkId = z.guid().toLowerCase();
 

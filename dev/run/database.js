@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { mkdir, mkdtemp } from "node:fs/promises";
+import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import pg from "pg";
 import { createEmptyDatabase, databaseExists, databaseUrl, onServer } from "../postgres.js";
@@ -40,13 +40,20 @@ async function rememberedDataDir(client) {
   return null;
 }
 
+// Named with the database's id, so that one made again under the same name starts with no files.
+async function dataDirOf(client) {
+  const { rows } = await client.query(
+    "SELECT oid FROM pg_database WHERE datname = current_database()",
+  );
+  return join(DATA_ROOT, `${client.database}-${rows[0].oid}`);
+}
+
 /** The development database's address, and the folder for the files that go with it. */
 export async function prepareDatabase() {
   const { url, client } = await connectOrCreate();
   try {
-    await mkdir(DATA_ROOT, { recursive: true });
-    const dataDir =
-      (await rememberedDataDir(client)) ?? (await mkdtemp(join(DATA_ROOT, `${client.database}-`)));
+    const dataDir = (await rememberedDataDir(client)) ?? (await dataDirOf(client));
+    await mkdir(dataDir, { recursive: true });
     return { url, dataDir };
   } finally {
     await client.end();

@@ -23,7 +23,7 @@ async function writeSettings({ database, port, mailbox }) {
     PUBLIC_URL: `http://localhost:${port}`,
     SIGNING_SECRET: "a-signing-secret-for-development-only",
     PAYOUT_KEY: "a-payout-key-for-development-use-only",
-    MEDIA_DIR: join(database.dataDir, "media"),
+    MEDIA_DIR: process.env.MEDIA_DIR || join(database.dataDir, "media"),
     SMTP_URL: mailbox.url,
     MAIL_FROM: "Oriel <hello@oriel.test>",
   };

@@ -27,7 +27,7 @@ async function warm(url) {
 
 /** Starts Expo on the dev entry. `ready` settles once the app can be opened. */
 export async function startExpo({ apiUrl, host }, { lan, onExit, fail }) {
-  const port = await freePort(8081);
+  const port = await freePort(8081, "localhost");
   const args = [EXPO_CLI, "start", "--web", "--port", port, lan ? "--lan" : "--localhost"];
   const expo = spawn(process.execPath, args, {
     cwd: join(import.meta.dirname, ".."),

@@ -3,12 +3,12 @@ import { createServer } from "node:net";
 import { networkInterfaces } from "node:os";
 
 /** The wanted port, or the next one that nothing listens on. */
-export async function freePort(wanted) {
+export async function freePort(wanted, host = "127.0.0.1") {
   const probe = createServer();
   try {
-    await once(probe.listen(wanted, "localhost"), "listening");
+    await once(probe.listen(wanted, host), "listening");
   } catch (error) {
-    if (error.code === "EADDRINUSE") return freePort(wanted + 1);
+    if (error.code === "EADDRINUSE") return freePort(wanted + 1, host);
     throw error;
   }
   const { port } = probe.address();

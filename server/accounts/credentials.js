@@ -8,14 +8,11 @@ import { startSession } from "./sessions.js";
 
 const windowMs = 15 * MINUTE;
 export const GUESSES_PER_EMAIL = { name: "sign-in by email", max: 10, windowMs };
-export const GUESSES_PER_ADDRESS = { name: "sign-in by address", max: 100, windowMs };
-export const GUESSES_IN_SESSION = { name: "password in session", max: 10, windowMs };
+const GUESSES_PER_ADDRESS = { name: "sign-in by address", max: 100, windowMs };
+const GUESSES_IN_SESSION = { name: "password in session", max: 10, windowMs };
 
-/**
- * The account with this email and password, or `invalid_credentials`. A guess is counted before
- * it is checked, so that parallel guesses cannot outrun the limit.
- */
-export async function checkCredentials(services, { email, password }, request) {
+// A guess is counted before it is checked, so that parallel guesses cannot outrun the limit.
+async function checkCredentials(services, { email, password }, request) {
   const byAddress = createRateLimit(services, GUESSES_PER_ADDRESS);
   const byEmail = createRateLimit(services, GUESSES_PER_EMAIL);
   const address = clientAddress(request);
@@ -27,7 +24,7 @@ export async function checkCredentials(services, { email, password }, request) {
     throw new ApiError("invalid_credentials");
   }
   await Promise.all([byAddress.giveBack(address), byEmail.clear(email)]);
-  return { ...(await findAccount(services.db, credentials.id)), ...credentials };
+  return credentials;
 }
 
 /** `{ account, token }` for the right password, unless it was replaced while being checked. */

@@ -8,7 +8,7 @@ import { hashPassword } from "./passwords.js";
 import { ACCOUNT_COLUMNS, storePasswordHash } from "./queries.js";
 import { endAllSessions } from "./sessions.js";
 
-export const LINK_LIFE_MS = { invite: 7 * DAY, reset: HOUR };
+const LINK_LIFE_MS = { invite: 7 * DAY, reset: HOUR };
 
 /** Mails a single-use link that sets the account's password. `purpose` is invite or reset. */
 export async function mailPasswordLink({ db, mailer, clock, settings }, account, purpose) {

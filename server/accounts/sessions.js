@@ -2,7 +2,7 @@ import { DAY } from "../../core/clock.js";
 import { hashToken, randomToken } from "../tokens.js";
 import { ACCOUNT_COLUMNS } from "./queries.js";
 
-export const SESSION_IDLE_MS = 180 * DAY;
+const SESSION_IDLE_MS = 180 * DAY;
 
 export async function startSession(db, userId, now) {
   const token = randomToken();

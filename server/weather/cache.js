@@ -8,7 +8,7 @@ import { WEATHER_TIMEOUT_MS } from "./source.js";
 const RETRY_AFTER_FAILURE_MS = MINUTE;
 const POLL_MS = 50;
 // Keeps one caller from spending the operator's quota at the source.
-export const FETCHES_PER_CALLER = { name: "weather", max: 100, windowMs: WEATHER_REFRESH_MS };
+const FETCHES_PER_CALLER = { name: "weather", max: 100, windowMs: WEATHER_REFRESH_MS };
 
 /** Returns `sampleAt(position, callerId)`: a WeatherSample under three hours old, or null. */
 export function createWeatherCache(services) {
