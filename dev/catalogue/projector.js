@@ -11,7 +11,7 @@ export async function loadFilm(name) {
   if (!FILM_NAMES.includes(name))
     throw new Error(`No film is called ${name}: try ${FILM_NAMES.join(", ")}.`);
   const { film } = await import(`./films/${name}.js`);
-  return { tier: "standard", seed: 7, ...film };
+  return { tier: "standard", seed: 7, crf: 25, ...film };
 }
 
 /** Returns a function from `t`, 0 to 1, to a canvas that holds that moment of the film. */

@@ -15,7 +15,7 @@ import { record, SAMPLE_RATE } from "./sound.js";
 
 const FPS = 24;
 // Leaner than an import, because these files live in the repository.
-const QUALITY = { crf: 25, maxMbps: 0.9, kbps: 48, preset: "slower", keyframeSeconds: 13 };
+const QUALITY = { maxMbps: 0.9, kbps: 48, keyframeSeconds: 13 };
 const preview = { ...PREVIEW, crf: 32, maxMbps: 0.15, kbps: 32 };
 const WORKS_FILE = join(import.meta.dirname, "works.json");
 
@@ -34,7 +34,7 @@ async function encode(film, folder) {
     ["-f", "rawvideo", "-pix_fmt", "rgba", "-s", `${width}x${height}`, "-r", FPS, "-i", "pipe:0"],
     film.sound ? ["-f", "f32le", "-ar", SAMPLE_RATE, "-ac", 2, "-i", soundFile] : [],
     ["-vf", "scale=out_color_matrix=bt709:out_range=tv,format=yuv420p"],
-    mp4Output(join(folder, WALL.name), QUALITY),
+    mp4Output(join(folder, WALL.name), { ...QUALITY, crf: film.crf }),
   ];
   const encoder = spawn("ffmpeg", args.flat(Infinity), { stdio: ["pipe", "inherit", "inherit"] });
   const [[status]] = await Promise.all([

@@ -41,5 +41,6 @@ export const film = {
   lang: "pt",
   size: UPRIGHT,
   seconds: 18,
+  crf: 28,
   create,
 };

@@ -129,5 +129,6 @@ export const film = {
   lang: "zh-Hans",
   size: PANORAMA,
   seconds: 24,
+  crf: 28,
   create,
 };

@@ -95,5 +95,6 @@ export const film = {
   lang: "en",
   size: UPRIGHT,
   seconds: 18,
+  crf: 28,
   create,
 };

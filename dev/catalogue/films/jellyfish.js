@@ -119,5 +119,6 @@ export const film = {
   lang: "es",
   size: PORTRAIT,
   seconds: 18,
+  crf: 28,
   create,
 };

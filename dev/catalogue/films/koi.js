@@ -181,5 +181,6 @@ export const film = {
   tier: "premium",
   size: LANDSCAPE,
   seconds: 26,
+  crf: 28,
   create,
 };

@@ -54,5 +54,6 @@ export const film = {
   lang: "de",
   size: SQUARE,
   seconds: 20,
+  crf: 28,
   create,
 };

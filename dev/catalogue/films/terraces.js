@@ -106,5 +106,6 @@ export const film = {
   tier: "premium",
   size: LANDSCAPE,
   seconds: 20,
+  crf: 28,
   create,
 };
