@@ -2,8 +2,10 @@ import { SECOND } from "../core/clock.js";
 
 const PROBE_EVERY_MS = SECOND;
 const START_GRACE_MS = 45 * SECOND;
-// The display takes 10 s to call a picture stalled; this much more still has art back within 30.
-const PATIENCE_MS = 8 * SECOND;
+const FROZEN_AFTER_MS = 8 * SECOND;
+// The display reloads a work that has been still for 10 s, and that gets its chance first.
+const DISPLAY_RELOADS_AFTER_MS = 10 * SECOND;
+const STALLED_AFTER_MS = 14 * SECOND;
 
 /**
  * Opens one browser and watches it until `stop()`. `open()` gives `{ probe, ended, close }`.
@@ -18,7 +20,7 @@ export function watchBrowser({ open, clock, log, onReading, onPicture, onFault }
   let showingSince = null;
   let lastAnswer = clock.elapsed();
   let lastPicture = clock.elapsed();
-  let patience = START_GRACE_MS;
+  let graceEnds = clock.elapsed() + START_GRACE_MS;
 
   function fault(kind) {
     if (!watching || faulted) return;
@@ -35,8 +37,8 @@ export function watchBrowser({ open, clock, log, onReading, onPicture, onFault }
       return;
     }
     faulted = false;
-    patience = PATIENCE_MS;
-    lastPicture = lastAnswer;
+    graceEnds = 0;
+    lastPicture = lastAnswer - Math.min(reading.stillMs ?? 0, DISPLAY_RELOADS_AFTER_MS);
     showingSince ??= lastAnswer;
     onPicture(lastAnswer - showingSince, reading);
   }
@@ -49,10 +51,14 @@ export function watchBrowser({ open, clock, log, onReading, onPicture, onFault }
     if (watching && browser) hear(reading);
   }
 
+  function judge(now) {
+    if (now < graceEnds) return;
+    if (now - lastAnswer >= FROZEN_AFTER_MS) fault("frozen");
+    else if (showingSince === null && now - lastPicture >= STALLED_AFTER_MS) fault("stalled");
+  }
+
   const cancelChecks = clock.every(PROBE_EVERY_MS, () => {
-    const now = clock.elapsed();
-    const silent = now - lastAnswer >= PATIENCE_MS / 2;
-    if (now - lastPicture >= patience) fault(silent ? "frozen" : "stalled");
+    judge(clock.elapsed());
     if (browser && !probing) probe();
   });
 
