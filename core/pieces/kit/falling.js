@@ -25,9 +25,15 @@ export function rainfall(frame, { rain, storm, wind }, { colour, opacity, length
     ]);
   };
   return times(SHEETS, (sheet) => {
-    const streaks = join(scattered(frame, 40 + sheet, 34).map(streak));
+    const streaks = join(scattered(frame, 40 + sheet, 38).map(streak));
     return layer(`rain${sheet}`, [fill(streaks, alpha(colour, opacity * rain))], {
-      pass: { every: 1.3, phase: sheet / SHEETS, by: [slant * 520, 520], scatter: [70, 50] },
+      pass: {
+        every: 1.8,
+        lasts: 1.3,
+        phase: sheet / SHEETS,
+        by: [slant * 520, 520],
+        scatter: [70, 50],
+      },
     });
   });
 }

@@ -51,7 +51,7 @@ export const herbier = {
   inputs: ["time", "weather"],
   posterHour: 14.5,
   form: formSheet,
-  paint({ faint, plants, seeds, streaks, grasses }, moment, frame) {
+  paint({ faint, plants, seeds, grasses }, moment, frame) {
     const { sun, day, night, cover, fog, rain, snow, wind, warmth } = moment;
     const { width, height } = frame;
     const palette = byWeather(moment, byLight(moment, LIGHT), LIGHT.night, WEATHER);
@@ -66,7 +66,7 @@ export const herbier = {
       width * (0.5 + sun.across * 0.3),
       height * (0.78 - 0.58 * Math.tanh(sun.altitude / 30)),
     ];
-    const sunlight = ramp(-7, 0, sun.altitude) * (1 - cover * 0.85);
+    const sunlight = ramp(-7, 0, sun.altitude) * ramp(0.85, 0.2, cover);
     const dry = 1 - Math.max(rain, snow);
     const rooted = (name, strength) => (plant, index) =>
       layer(
@@ -84,8 +84,7 @@ export const herbier = {
     return [
       layer("coat", [
         fill(rect(0, 0, width, height), vertical(0, height, ground)),
-        fill(streaks, alpha(print, 0.022)),
-        fill(ellipse(sunAt, 480), glow(mix("#8fd4f0", "#ffc47a", moment.lowSun), sunlight * 0.5)),
+        fill(ellipse(sunAt, 420), glow(mix("#8fd4f0", "#ffc47a", moment.lowSun), sunlight * 0.5)),
       ]),
       faint.map(rooted("faint", lerp(0.24, 0.14, fog))),
       grasses.map((tuft, index) =>

@@ -40,17 +40,6 @@ export function formSheet(frame) {
     const slim = Math.min(1, width / height);
     return { foot, ...pressed(plant(foot, heading * slim, height * tall, bend * slim, random)) };
   };
-  const streak = () =>
-    brush(
-      spine(
-        [random(-300, width - 300), random(0, height)],
-        90,
-        random(500, 1100),
-        random(-3, 3),
-        3,
-      ),
-      [0, random(4, 34), random(4, 24), 0],
-    );
   const blade = () => {
     const lean = random(-14, 14);
     const tall = height * (0.1 + random() ** 2 * 0.3);
@@ -64,7 +53,6 @@ export function formSheet(frame) {
         thistledown([width * (0.3 + index * 0.14), height * random(0.14, 0.32)], random(-10, 40)),
       ),
     ),
-    streaks: join(times(14, streak)),
     grasses: times(2, () => join(times(width / 62, blade))),
   };
 }

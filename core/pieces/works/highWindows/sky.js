@@ -63,7 +63,7 @@ export function paintSky(clouds, moment, { sky, lit }, { width, height }) {
     const edges = [-3, 3].map((spread) => toward(foot, (index ? -14 : 12) + spread, height * 0.9));
     return layer(
       `searchlight${index}`,
-      [fill(polygon([foot, ...edges]), alpha("#d9fff2", night * 0.07))],
+      [fill(polygon([foot, ...edges]), alpha("#d9fff2", night * 0.07 * ramp(0.85, 0.7, cover)))],
       {
         pivot: foot,
         turn: [wave(20, 9)],

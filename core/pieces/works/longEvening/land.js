@@ -172,10 +172,14 @@ export function paintLand(ridges, moment, palette, { width, height }) {
     return [
       layer(`ridge${index}`, shapes, { seed: 1, x: [wave(lerp(8, 72, near ** 1.4), 23)] }),
       (index === 2 || index === 4) &&
-        layer(`mist${index}`, [fill(bank, glow(palette.haze, 0.42 + fog * 0.5))], {
-          x: [wave(width * 0.3, 31), wave(wind * 120, 7)],
-          dim: wave(0.5, 17),
-        }),
+        layer(
+          `mist${index}`,
+          [fill(bank, glow(palette.haze, (0.42 + fog * 0.5) * (1 - rain) * (1 - snow)))],
+          {
+            x: [wave(width * 0.3, 31), wave(wind * 120, 7)],
+            dim: wave(0.5, 17),
+          },
+        ),
     ];
   });
 }

@@ -91,10 +91,10 @@ export function paintSky({ stars, clouds, flock }, moment, palette, frame) {
       fill(rect(0, 0, width, horizon + 90), vertical(0, horizon, palette.sky)),
       fill(
         ellipse(sunAt, 430, 330),
-        glow(disc, ramp(-9, 0, sun.altitude) * lerp(0.16, 0.56, open)),
+        glow(disc, ramp(-9, 0, sun.altitude) * 0.56 * Math.sqrt(open)),
       ),
       fill(ellipse(sunAt, lerp(44, 58, lowSun)), alpha(disc, sunlight)),
-      fill(ellipse(moonAt, 230), glow("#a9c2f2", night * 0.3)),
+      fill(ellipse(moonAt, 230), glow("#a9c2f2", night * 0.3 * (1 - storm))),
       fill(ellipse(moonAt, 42), alpha("#9db4e6", moonlight * 0.12)),
       fill(moonShape(moonAt, 42, moonPhase), alpha("#f6f3e4", moonlight)),
     ]),
@@ -105,7 +105,7 @@ export function paintSky({ stars, clouds, flock }, moment, palette, frame) {
     ),
     layer(
       "lightning",
-      [fill(ellipse([width / 2, horizon * 0.5], 460, 250), glow("#dcd6ff", storm * 0.6))],
+      [fill(ellipse([width / 2, horizon * 0.5], 380, 200), glow("#dcd6ff", storm * 0.6))],
       distantLightning([width * 0.4, 50]),
     ),
     clouds.map(cloudLayer),

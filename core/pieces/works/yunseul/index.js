@@ -38,7 +38,10 @@ function paintSwell({ near, body, apron, top, foot, streaks, rim }, row, moment,
       ellipse([light.x, lerp(top, foot, 0.86)], spread * 0.85, (foot - top) * 0.62),
       glow(palette.glint, light.shine * lerp(1, 0.16, near ** 0.7)),
     ),
-    fill(join([streaks, rim]), alongPath(rimColour(0), rimColour(0.25), rimColour(1))),
+    fill(
+      join([streaks, rim]),
+      light.shine ? alongPath(rimColour(0), rimColour(0.25), rimColour(1)) : rimColour(0),
+    ),
   ];
   // Each row repeats the one behind it a moment later, so the swell rolls toward us.
   const reach = lerp(0.16, 1, near);
