@@ -148,6 +148,8 @@ describe("a file that cannot be used leaves nothing behind", needsFfmpeg, () => 
     ["index-first.mp4", "-movflags +faststart"],
     ["index-last.mp4", "-an"],
     ["stream.mkv", "-an"],
+    ["archive.avi", "-c:v mjpeg"],
+    ["loop.gif", "-an"],
   ]) {
     test(`${name} cut short`, async () => {
       const whole = await readFile(await clip(name, `-f lavfi -i testsrc2=s=96x54:d=4 ${flags}`));

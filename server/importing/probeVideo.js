@@ -1,8 +1,11 @@
+import { createReadStream } from "node:fs";
+import { buffer } from "node:stream/consumers";
 import { ffprobe, MAX_PIXELS, ToolFailure } from "./ffmpeg.js";
 import { ImportError } from "./ImportError.js";
 
 export const MAX_SECONDS = 4 * 60 * 60;
 const MAX_SIDE = 16384;
+const GIF_ENDING = Buffer.of(0x00, 0x3b);
 
 export const SIGNS_OF_A_CUT = /moov atom not found|partial file|ended prematurely|end of file/i;
 
@@ -20,10 +23,19 @@ function shownSize(video) {
 }
 
 /** The picture's own length, which the sound may outlast. Matroska keeps it in a tag. */
-function pictureSeconds(video) {
+function pictureSeconds(video, format) {
+  // FFmpeg shortens a cut AVI's duration to fit, but leaves its count of frames.
+  if (format.format_name === "avi") return video.nb_frames * ratio(video.time_base) || null;
   if (video.duration) return Number(video.duration);
   const end = video.tags?.DURATION?.split(":").reduce((sum, part) => sum * 60 + Number(part), 0);
   return end ? end - Number(video.start_time ?? 0) : null;
+}
+
+/** A GIF states no length, so only its closing mark says that it is whole. */
+async function isCutGif(file, format) {
+  if (format.format_name !== "gif") return false;
+  const tail = await buffer(createReadStream(file, { start: Math.max(0, format.size - 64) }));
+  return !tail.includes(GIF_ENDING);
 }
 
 async function readStreams(file, signal) {
@@ -53,11 +65,12 @@ export async function probeVideo(file, { signal } = {}) {
   }
   const seconds = Number(format.duration) || null;
   if (seconds > MAX_SECONDS) throw new ImportError("tooLong");
+  if (await isCutGif(file, format)) throw new ImportError("cutShort");
 
   return {
     ...shownSize(video),
     seconds,
-    pictureSeconds: pictureSeconds(video),
+    pictureSeconds: pictureSeconds(video, format),
     frameSeconds: 1 / (ratio(video.avg_frame_rate) ?? 25),
     video,
     // Phones add spatial sound tracks that FFmpeg has no name or decoder for.
