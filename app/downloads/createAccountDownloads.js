@@ -3,6 +3,7 @@ import { DAY, SECOND } from "../../core/clock.js";
 import { endsSoon, MAX_DOWNLOADS } from "../../core/downloads.js";
 import { onForeground } from "../utils/onForeground";
 import { showToast } from "../utils/showToast";
+import { forEachInBatches } from "./forEachInBatches";
 import { createInspection } from "./inspection";
 import { createQueue } from "./queue";
 import { startRenewal } from "./renewal";
@@ -36,7 +37,8 @@ export function createAccountDownloads(services, store, userId) {
       endsSoon(download, now),
     ).length;
     if (count > 0) showToast(language.i18n.t("downloads.endingSoon", { count }));
-    checkAll().then(sweep);
+    // If hydration failed, the index is empty in memory and `sweep` would delete every download.
+    if (store.persist.hasHydrated()) checkAll().then(sweep);
   }
 
   return {
@@ -52,11 +54,11 @@ export function createAccountDownloads(services, store, userId) {
       inTurn(async () => {
         const held = shelf.ids();
         const { user } = session.store.getState();
-        const wanted = artworks
+        const newArtworks = artworks
           .filter((artwork) => !held.has(artwork.id) && playsOnPhone(user, artwork, time.now()))
           .slice(0, MAX_DOWNLOADS - held.size);
-        for (const artwork of wanted) await folders.writeRecord(artwork);
-        shelf.enqueue(wanted);
+        await forEachInBatches(clock, newArtworks, folders.writeRecord);
+        shelf.enqueue(newArtworks);
       }),
 
     remove(ids) {

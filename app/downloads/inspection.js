@@ -1,25 +1,25 @@
-// The phone's file calls block, so a long walk stops this often to let the screen draw.
-const WORKS_PER_BREATH = 40;
+import { forEachInBatches } from "./forEachInBatches";
 
 /** Reads works from their folders, and sends any that is no longer whole back to the queue. */
 export function createInspection({ clock, shelf, folders }) {
   const opening = new Set();
 
-  async function walk(items, visit) {
-    for (const [position, item] of items.entries()) {
-      await visit(item);
-      if ((position + 1) % WORKS_PER_BREATH === 0)
-        await new Promise((done) => clock.after(0, done));
-    }
-  }
-
   async function measure(entries) {
     const received = {};
-    await walk(entries, async ({ artworkId }) => {
+    await forEachInBatches(clock, entries, async ({ artworkId }) => {
       received[artworkId] = await folders.bytesReceived(artworkId);
     });
     delete received[shelf.activity.getState().activeId];
     shelf.noteReceived(received);
+  }
+
+  /** Returns the file URIs of `download`, or null if a file is truncated, missing or unreadable. */
+  async function getVerifiedUris(download) {
+    try {
+      return (await folders.isWhole(download)) ? await folders.urisOf(download) : null;
+    } catch {
+      return null;
+    }
   }
 
   async function repair(downloads) {
@@ -39,12 +39,12 @@ export function createInspection({ clock, shelf, folders }) {
 
       const works = {};
       const broken = [];
-      await walk(unread, async (id) => {
+      await forEachInBatches(clock, unread, async (id) => {
         const download = shelf.read().index[id];
         works[id] = { artwork: await folders.readRecord(id) };
         if (!download) return;
-        const whole = works[id].artwork && (await folders.isWhole(download));
-        if (whole) Object.assign(works[id], await folders.urisOf(download));
+        const uris = works[id].artwork && (await getVerifiedUris(download));
+        if (uris) Object.assign(works[id], uris);
         else broken.push(download);
       }).finally(() => unread.forEach((id) => opening.delete(id)));
 
@@ -57,7 +57,7 @@ export function createInspection({ clock, shelf, folders }) {
     async checkAll() {
       await measure(shelf.read().queue);
       const broken = [];
-      await walk(Object.values(shelf.read().index), async (download) => {
+      await forEachInBatches(clock, Object.values(shelf.read().index), async (download) => {
         if (!(await folders.isWhole(download))) broken.push(download);
       });
       await repair(broken);
@@ -66,7 +66,8 @@ export function createInspection({ clock, shelf, folders }) {
     /** Deletes the folders of works that are on the shelf no more. */
     async sweep() {
       const kept = shelf.ids();
-      await walk(
+      await forEachInBatches(
+        clock,
         (await folders.listIds()).filter((id) => !kept.has(id)),
         folders.remove,
       );

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Directory, Paths } from "expo-file-system";
 import { HOUR, MINUTE } from "../../core/clock.js";
 import { createDownloadingPhone, eventually } from "../../test/app/downloadingPhone";
@@ -159,6 +160,15 @@ test("a file that will not play is fetched again only if its content has changed
   await phone.services.downloads.recheck(silk.id);
   await phone.holds(silk);
   expect(phone.media.rangeStarts).toEqual([0]);
+});
+
+test("a launch that cannot read the index deletes no files", async () => {
+  await phone.download(silk);
+  const stored = await AsyncStorage.getItem("oriel.downloads");
+  await AsyncStorage.setItem("oriel.downloads", stored.slice(0, 20));
+  await phone.launch();
+  await phone.clock.advance(MINUTE);
+  expect(phone.videoOf(silk).size).toBe(silk.downloadBytes);
 });
 
 test("a download still opens after the documents folder has moved", async () => {
