@@ -36,7 +36,14 @@ const screen = {
   },
 };
 
+// expo-video does not handle the promise from play(), which rejects if pause() is called first.
+function ignoreInterruptedPlayError(event) {
+  if (event.reason?.message?.startsWith("The play() request was interrupted"))
+    event.preventDefault();
+}
+
 export function createParts({ sentryDsn }) {
   prepareQrDecoder();
+  addEventListener("unhandledrejection", ignoreInterruptedPlayError);
   return { tokens, network, screen, files, location, crashes: startCrashReports(sentryDsn) };
 }
