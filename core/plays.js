@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from "./clock.js";
 
-export const PLAY_MS = 30 * SECOND;
-export const REALTIME_LOOP_MS = 5 * MINUTE;
+const PLAY_MS = 30 * SECOND;
+const REALTIME_LOOP_MS = 5 * MINUTE;
 export const REPORT_EVERY_MS = MINUTE;
 export const MAX_REPORT_TOTALS = 500;
 
@@ -11,12 +11,21 @@ const SAMPLING_SLACK_MS = 1.5 * SECOND;
 
 export const utcDay = (time) => new Date(time).toISOString().slice(0, 10);
 
-/** How many plays `watchedMs` of one unbroken showing comes to. */
-export function playsIn(watchedMs, { type, durationMs }) {
+function getPlayThresholds({ type, durationMs }) {
   const loopMs = type === "realtime" ? REALTIME_LOOP_MS : durationMs;
-  const whole = loopMs - Math.min(SAMPLING_SLACK_MS, loopMs / 5);
-  const needed = Math.min(PLAY_MS, whole);
-  return watchedMs < needed ? 0 : Math.floor((watchedMs - needed) / loopMs) + 1;
+  const fullLoopMs = loopMs - Math.min(SAMPLING_SLACK_MS, loopMs / 5);
+  return { loopMs, minPlayMs: Math.min(PLAY_MS, fullLoopMs) };
+}
+
+/** How many plays `watchedMs` of one unbroken showing comes to. */
+export function playsIn(watchedMs, artwork) {
+  const { loopMs, minPlayMs } = getPlayThresholds(artwork);
+  return watchedMs < minPlayMs ? 0 : Math.floor((watchedMs - minPlayMs) / loopMs) + 1;
+}
+
+/** Returns the most plays that `seconds` of one day can hold, with one begun before midnight. */
+export function getMaxPlayCount(seconds, artwork) {
+  return Math.ceil((seconds * SECOND) / getPlayThresholds(artwork).minPlayMs) + 1;
 }
 
 /**

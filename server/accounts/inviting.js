@@ -1,21 +1,32 @@
-import { ACCESS_FLAGS } from "../../core/access.js";
+import { ACCESS_FLAGS, OFFLINE_GRACE_MS, hasViewingAccess } from "../../core/access.js";
 import { findOrCreateArtist, isArtistId } from "../catalogue/artists.js";
 import { DEFAULT_TIER } from "../catalogue/queries.js";
 import { cancelPasswordLinks, mailPasswordLink } from "./passwordLinks.js";
-import { findAccountByEmail, findCredentials, insertAccount, updateAccount } from "./queries.js";
+import {
+  capHeldAccess,
+  findAccountByEmail,
+  findCredentials,
+  insertAccount,
+  updateAccount,
+} from "./queries.js";
 
 const accessFrom = (flags) =>
   Object.fromEntries(ACCESS_FLAGS.map((flag) => [flag, flags.includes(flag)]));
 
-function newAccount(email, { tiers = [DEFAULT_TIER] }, now) {
-  const viewingAccessUntil = new Date(now);
-  viewingAccessUntil.setUTCFullYear(viewingAccessUntil.getUTCFullYear() + 1);
+function applyDefaultTerms(terms, now) {
+  const defaultUntil = new Date(now);
+  defaultUntil.setUTCFullYear(defaultUntil.getUTCFullYear() + 1);
+  return { ...terms, access: terms.access ?? ["view"], until: terms.until ?? defaultUntil };
+}
+
+// No flags at insert: the held_*_until columns would record access that was never granted.
+function buildAccountWithoutAccess(email, { tiers = [DEFAULT_TIER] }) {
   return {
     email,
     displayName: email.split("@")[0],
-    access: accessFrom(["view"]),
+    access: accessFrom([]),
     tiers,
-    viewingAccessUntil,
+    viewingAccessUntil: null,
   };
 }
 
@@ -34,7 +45,7 @@ async function artistToLink(db, account, { artist: nameOrId, access, name }) {
 }
 
 /** Applies what the operator named: `{ name, access, tiers, until, artist, locale, screenLimit }`. */
-export function changeAccess(db, current, terms) {
+export function changeAccess(db, current, terms, now) {
   return db.transaction(async (tx) => {
     const artist = await artistToLink(tx, current, terms);
     const access = terms.access ? accessFrom(terms.access) : current.access;
@@ -47,6 +58,7 @@ export function changeAccess(db, current, terms) {
       artistId: artist?.id,
       screenLimit: terms.screenLimit,
     });
+    await capHeldAccess(tx, account.id, now + OFFLINE_GRACE_MS);
     return { account, artist };
   });
 }
@@ -60,8 +72,10 @@ export function inviteAccount(services, email, terms) {
     const now = services.clock.now();
     const invited =
       (await findAccountByEmail(tx, email)) ??
-      (await insertAccount(tx, newAccount(email, terms, now), now));
-    const { account, artist } = await changeAccess(tx, invited, terms);
+      (await insertAccount(tx, buildAccountWithoutAccess(email, terms), now));
+    // A new or revoked account gets the defaults. A renewed invitation keeps its current terms.
+    const effectiveTerms = hasViewingAccess(invited, now) ? terms : applyDefaultTerms(terms, now);
+    const { account, artist } = await changeAccess(tx, invited, effectiveTerms, now);
 
     await cancelPasswordLinks(tx, account.id);
     const mailing = mailPasswordLink({ ...services, db: tx }, account, "invite");
@@ -77,6 +91,6 @@ export function revokeAccess(db, account, now) {
   return db.transaction(async (tx) => {
     await cancelPasswordLinks(tx, account.id);
     const until = new Date(Math.min(now, account.viewingAccessUntil ?? now));
-    return changeAccess(tx, account, { access: [], until });
+    return changeAccess(tx, account, { access: [], until }, now);
   });
 }

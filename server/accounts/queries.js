@@ -81,6 +81,19 @@ export function updateAccount(db, id, changes) {
   });
 }
 
+/**
+ * Lowers held_phones_until and held_walls_until to `maxUntil`, so that withdrawn access stops
+ * earning plays. The remember_held_access trigger raises them again for access that remains.
+ */
+export const capHeldAccess = (db, id, maxUntil) =>
+  db.run(
+    `UPDATE users SET
+       held_phones_until = CASE WHEN held_phones_until > $2 THEN $2 ELSE held_phones_until END,
+       held_walls_until = CASE WHEN held_walls_until > $2 THEN $2 ELSE held_walls_until END
+     WHERE id = $1`,
+    [id, new Date(maxUntil)],
+  );
+
 export function deleteAccount(db, id) {
   return db.transaction(async (tx) => {
     await tx.run("DELETE FROM users WHERE id = $1", [id]);

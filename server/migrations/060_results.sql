@@ -48,8 +48,8 @@ CREATE TABLE unsettled_seconds (
   PRIMARY KEY (month, account_id, artwork_id)
 );
 
--- The furthest that an account's access has ever reached, on phones and on walls. Taking access
--- away leaves these alone, since what was played offline before then is reported later.
+-- The latest time for which an account's phones and walls may report plays. Withdrawing access
+-- lowers these only to the end of the offline grace period, during which downloads still play.
 ALTER TABLE users ADD held_phones_until timestamptz, ADD held_walls_until timestamptz;
 
 CREATE FUNCTION remember_held_access() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,10 +1,10 @@
-import { utcDay } from "../../core/plays.js";
+import { getMaxPlayCount, utcDay } from "../../core/plays.js";
 import { ApiError } from "../errors/index.js";
 import { BOOKS_LOCK, lastClosedPeriod } from "../settlements/closingQueries.js";
 import { creditFor, raisedTotals } from "./mergeTotals.js";
 import {
   addCredit,
-  countableWorkIds,
+  findCountableWorks,
   findReporter,
   holdsCounter,
   storeTotals,
@@ -16,13 +16,16 @@ const MAX_STORED_TOTALS = 20_000;
 
 const distinct = (totals, field) => [...new Set(totals.map((total) => total[field]))];
 
-async function believable(db, reporter, totals, now) {
-  const works = await countableWorkIds(db, reporter, distinct(totals, "artworkId"));
+async function sanitizeTotals(db, reporter, totals, now) {
+  const works = await findCountableWorks(db, reporter, distinct(totals, "artworkId"));
   const firstDay = utcDay(reporter.createdAt);
   const lastDay = utcDay(Math.min(now, reporter.heldUntil ?? 0));
-  return totals.filter(
-    ({ artworkId, day }) => works.has(artworkId) && day >= firstDay && day <= lastDay,
-  );
+  return totals
+    .filter(({ artworkId, day }) => works.has(artworkId) && day >= firstDay && day <= lastDay)
+    .map((total) => {
+      const maxPlayCount = getMaxPlayCount(total.seconds, works.get(total.artworkId));
+      return { ...total, plays: Math.min(total.plays, maxPlayCount) };
+    });
 }
 
 /** Counts the running totals of a screen or, without `playerId`, of one of the account's phones. */
@@ -30,7 +33,10 @@ export async function recordReport(db, { accountId, playerId, counterId, totals 
   const reporter = await findReporter(db, { accountId, playerId });
   if (!reporter) throw new ApiError("unauthorized");
   const source = { counterId, reporterId: reporter.id, onWall: reporter.onWall };
-  const reported = (await believable(db, reporter, totals, now)).map((t) => ({ ...t, ...source }));
+  const reported = (await sanitizeTotals(db, reporter, totals, now)).map((t) => ({
+    ...t,
+    ...source,
+  }));
 
   await db.transaction(async (tx) => {
     // An account's reports take turns, and all of them wait while a month is being closed.

@@ -20,14 +20,14 @@ export async function holdsCounter(db, accountId, counterId) {
   return counter?.accountId === accountId;
 }
 
-export async function countableWorkIds(db, { heldTiers, artistId }, artworkIds) {
+export async function findCountableWorks(db, { heldTiers, artistId }, artworkIds) {
   const works = await db.rows(
-    `SELECT id FROM artworks
+    `SELECT id, type, duration_ms FROM artworks
      WHERE id = ANY($1) AND first_live_at IS NOT NULL AND (past_tiers || access_tier) && $2
        AND artist_id IS DISTINCT FROM $3`,
     [artworkIds, heldTiers, artistId],
   );
-  return new Set(works.map((work) => work.id));
+  return new Map(works.map((work) => [work.id, work]));
 }
 
 /**

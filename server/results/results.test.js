@@ -6,6 +6,7 @@ import { DAY } from "../../core/clock.js";
 import { makeArtist, pairScreen, report, totalOf } from "../../test/artists/plays.js";
 import { outcome, startTestServer } from "../../test/server/harness.js";
 import { deleteAccount, updateAccount } from "../accounts/queries.js";
+import { recordReport } from "./recordReport.js";
 
 const t = await startTestServer();
 after(() => t.close());
@@ -125,6 +126,37 @@ test("an account that could never watch on a phone reports nothing from one", as
     await report(await t.make.account(fields), [today(dawn, 600)]);
   }
   assert.equal((await thisMonth(artist)).seconds, 0);
+});
+
+test("an account invited without the view flag earns no seconds from a phone", async () => {
+  const { artist, dawn } = await cast();
+  const { json: invited } = await t.admin("invite", "venue@example.com", "--access", "screens");
+  const playReport = { accountId: invited.id, counterId: randomUUID(), totals: [today(dawn, 600)] };
+  await recordReport(t.db, playReport, t.clock.now());
+  assert.equal((await thisMonth(artist)).seconds, 0);
+});
+
+test("a revoked account earns seconds only within the 30-day offline period", async () => {
+  const { dawn, venue } = await cast();
+  const revokedAt = t.clock.now();
+  await t.admin("revoke", venue.email);
+
+  const counterId = randomUUID();
+  const totals = [
+    totalOf(dawn, 30, revokedAt + 30 * DAY),
+    totalOf(dawn, 600, revokedAt + 31 * DAY),
+  ];
+  await recordReport(t.db, { accountId: venue.id, counterId, totals }, revokedAt + 40 * DAY);
+  const stored = await t.db.rows("SELECT seconds FROM play_totals WHERE counter_id = $1", [
+    counterId,
+  ]);
+  assert.deepEqual(stored, [{ seconds: 30 }]);
+});
+
+test("a play count is capped by the seconds reported with it", async () => {
+  const { artist, dawn, screen } = await cast();
+  await report(screen, [{ ...today(dawn, 1), plays: 1_000_000 }]);
+  assert.equal((await thisMonth(artist)).plays, 2);
 });
 
 test("what was played before access or the work was taken away still counts", async () => {

@@ -6,8 +6,9 @@ export const command = {
   name: "access",
   description: "change an account's access; what is not named stays as it is",
   define: defineTerms,
-  async run({ db, settings }, { args: [email], options }) {
-    const { account, artist } = await changeAccess(db, await requireAccount(db, email), options);
+  async run({ db, clock, settings }, { args: [email], options }) {
+    const current = await requireAccount(db, email);
+    const { account, artist } = await changeAccess(db, current, options, clock.now());
     return {
       json: { ...presentUser(account, settings), artist },
       text: `${email}: ${describeTerms({ account, artist })}`,
