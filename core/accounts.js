@@ -10,6 +10,8 @@ export const emailAddress = z
   .trim()
   .toLowerCase()
   .max(254)
+  // Nodemailer treats these as address-list syntax, and would deliver to a different address.
+  .regex(/^[^,;:<>()]*[^,;:<>().]$/)
   .pipe(z.email({ pattern: z.regexes.unicodeEmail }));
 
 export const newPassword = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);

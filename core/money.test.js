@@ -29,6 +29,8 @@ test("an amount that could be misread is refused with its cause", () => {
   const problem = (text, currency) => parseAmount(text, currency).problem;
   assert.equal(problem("5.000", "EUR"), "ambiguous");
   assert.equal(problem("5,000", "KWD"), "ambiguous");
+  assert.equal(problem("100,0000", "JPY"), "ambiguous");
+  assert.equal(problem("1000,000", "USD"), "ambiguous");
   assert.equal(problem("5000.005", "EUR"), "tooPrecise");
   assert.equal(problem("10.5", "JPY"), "tooPrecise");
   assert.equal(problem("9".repeat(20), "EUR"), "tooLarge");

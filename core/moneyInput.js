@@ -21,6 +21,8 @@ export function parseAmount(text, currency) {
   const [, whole, groupMark, decimalMark, decimals = ""] = match;
   if (groupMark && groupMark === decimalMark) return { problem: "unreadable" };
   if (/[1-9]/.test(decimals.slice(digits))) return { problem: "tooPrecise" };
+  // Surplus zeros after a comma, as in 100,0000, are more likely a digit group than decimals.
+  if (decimalMark === "," && decimals.length > Math.max(digits, 2)) return { problem: "ambiguous" };
 
   const minor = decimals.slice(0, digits).padEnd(digits, "0");
   const amountMinor = Number(whole.replace(/\D/g, "") + minor);

@@ -1,4 +1,4 @@
-import { foldText } from "../text.js";
+import { foldText } from "../../core/searchText.js";
 import { WORKS, WORK_COLUMNS } from "./queries.js";
 
 // As in word_endings(), which the search index is built on.

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
+import { foldText } from "../../core/searchText.js";
 import { outcome, startTestServer } from "../../test/server/harness.js";
 import { insertManyWorks } from "../../test/server/manyWorks.js";
-import { foldText } from "../text.js";
 import { listAllWorks, updateArtwork } from "./queries.js";
 
 const t = await startTestServer();

@@ -1,6 +1,7 @@
+import { foldText } from "../../core/searchText.js";
 import { announceChange } from "../changes.js";
 import { found } from "../errors/index.js";
-import { foldText, tidyName } from "../text.js";
+import { tidyName } from "../text.js";
 import { findArtist } from "./artists.js";
 import { tierName } from "./tiers.js";
 

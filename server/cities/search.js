@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { foldText } from "../text.js";
+import { foldText } from "../../core/searchText.js";
 import { cityById } from "./cities.js";
 import { cityAt, decodeLine, scanGazetteer } from "./gazetteer.js";
 

@@ -12,9 +12,11 @@ function refuse(message) {
   throw new Error(message);
 }
 
-export const readEmail = (text) =>
-  emailAddress.safeParse(/<(.*)>/.exec(text)?.[1] ?? text).data ??
-  refuse(`"${text}" is not an email address.`);
+export function readEmail(text) {
+  const withoutName = /<(.*)>/.exec(text)?.[1] ?? text;
+  const address = withoutName.replace(/^\s*mailto:|[,;.\s]+$/gi, "");
+  return emailAddress.safeParse(address).data ?? refuse(`"${text}" is not an email address.`);
+}
 
 const readName = (text) =>
   displayName.safeParse(tidyName(text)).data ??

@@ -1,5 +1,6 @@
 import { isValid } from "date-fns/isValid";
 import { parse } from "date-fns/parse";
+import { normalizeDateText } from "../text.js";
 
 const YEAR_LAST = /^(\d{1,2}) (\d{1,2}) (\d{4})$/;
 const FORMATS = ["yyyy M d", "d MMMM yyyy", "MMMM d yyyy"];
@@ -11,12 +12,7 @@ const isoDay = (date) =>
 
 /** A day as people write it (2027-03-31, 2027/3/31, 31.03.2027, 31 March 2027), as YYYY-MM-DD. */
 export function parseDay(text) {
-  const words = text
-    .normalize("NFKC")
-    .replace(/(?<=\d)(st|nd|rd|th)\b/gi, "")
-    .replace(/[\s,./\-–年月日년월일]+/g, " ")
-    .trim()
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1 $2 $3");
+  const words = normalizeDateText(text).replace(/^(\d{4})(\d\d)(\d\d)$/, "$1 $2 $3");
   const formats = YEAR_LAST.test(words) ? ["d M yyyy", "M d yyyy"] : FORMATS;
   const readings = formats
     .map((format) => parse(words, format, 0))

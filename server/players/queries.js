@@ -1,5 +1,5 @@
+import { foldText } from "../../core/searchText.js";
 import { largestCityIn } from "../cities/cities.js";
-import { foldText } from "../text.js";
 
 /** A stored player, selected from `PLAYERS`. `presentPlayer` turns it into the API's Player. */
 export const PLAYER_COLUMNS = `

@@ -1,15 +1,18 @@
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
 import { minorDigits } from "../../core/money.js";
 import { parseAmount } from "../../core/moneyInput.js";
+import { normalizeDateText } from "../text.js";
 import { listPeriod } from "./queries.js";
 
-const YEAR_FIRST = /^(?<year>2\d{3})[-/.](?<month>0?[1-9]|1[0-2])$/;
-const MONTH_FIRST = /^(?<month>0?[1-9]|1[0-2])[-/.](?<year>2\d{3})$/;
+const MONTH_FORMATS = ["yyyy M", "M yyyy", "yyyyMM", "MMMM yyyy"];
 
 export function readPeriod(text) {
-  const { year, month } =
-    (YEAR_FIRST.exec(text.trim()) ?? MONTH_FIRST.exec(text.trim()))?.groups ?? {};
-  if (!year) throw new Error(`"${text}" is not a month. Write it like 2027-01.`);
-  return `${year}-${month.padStart(2, "0")}`;
+  const normalized = normalizeDateText(text);
+  const candidates = MONTH_FORMATS.map((pattern) => parse(normalized, pattern, 0));
+  const month = candidates.find((date) => date.getFullYear() >= 2000);
+  if (!month) throw new Error(`"${text}" is not a month. Write it like 2027-01.`);
+  return format(month, "yyyy-MM");
 }
 
 export function readCurrency(text) {

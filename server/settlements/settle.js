@@ -23,7 +23,10 @@ async function linesToSettle(db, period, now) {
   const lines = await unsettledLines(db, period);
   const skipped = lines.find(({ month }) => month > last && month < period);
   if (skipped) throw new Error(`Months close in order. Settle ${skipped.month} first.`);
-  if (lines.length === 0) throw new Error(`${period} has no seconds on view to split a pool by.`);
+  // `lines` also holds late seconds from closed months, which alone must not take a whole pool.
+  if (!lines.some(({ month }) => month === period)) {
+    throw new Error(`${period} has no seconds on view to split a pool by.`);
+  }
   return lines;
 }
 

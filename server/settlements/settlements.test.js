@@ -7,6 +7,7 @@ import { DAY } from "../../core/clock.js";
 import { makeArtist, pairScreen, report, totalOf } from "../../test/artists/plays.js";
 import { outcome, startTestServer } from "../../test/server/harness.js";
 import { runCommand } from "../cli/program.js";
+import { readPeriod } from "./commandInput.js";
 import { textCell } from "./csv.js";
 
 // Months close in order, so these tests follow one set of books from March on.
@@ -79,6 +80,11 @@ test("a month is settled once, to the cent, and each artist gets a mail", async 
   );
   assert.equal(t.mailbox[0].subject, "Your statement for March 2027");
   assert.match(t.mailbox[0].text, /€66\.67/);
+});
+
+test("a month with only late seconds from a closed month is not settled", async () => {
+  await report(screen, [march(brasa, 1600)], counterId);
+  await assert.rejects(settle("2027-04", "4000", "JPY"), /2027-04 has no seconds/);
 });
 
 test("seconds reported late leave the closed statement alone and are a line in the next", async () => {
@@ -169,4 +175,20 @@ test("a mail that cannot be sent is named, and the month stays settled", async (
   const { notice } = await runCommand(argv, () => ({ ...t.services, mailer }));
   assert.equal(notice, `The mail to ${norte.email} was not sent: mailbox full`);
   assert.equal((await statementOf(norte, "2027-07")).amountMinor, 100);
+});
+
+test("a formula after a semicolon is escaped", () => {
+  assert.equal(textCell("Ana;=1+1;"), "Ana;'=1+1;");
+});
+
+test("a month is parsed in its common spellings", () => {
+  for (const text of ["2027-03", "2027/3", "03.2027", "202703", "March 2027", "2027年3月"]) {
+    assert.equal(readPeriod(text), "2027-03", text);
+  }
+});
+
+test("an invalid month is refused", () => {
+  for (const text of ["2027-13", "27-03", "2027-03-01", "March"]) {
+    assert.throws(() => readPeriod(text), /is not a month/, text);
+  }
 });

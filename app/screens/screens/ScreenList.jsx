@@ -1,14 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
+import { foldText } from "../../../core/searchText.js";
 import EmptyState from "../../components/EmptyState";
 import RowGap from "../../components/RowGap";
 import Section from "../../components/Section";
-
-const folded = (text) =>
-  text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
 
 export function NoScreensMatch() {
   const { t } = useTranslation();
@@ -26,7 +21,7 @@ export default function ScreenList({
 }) {
   const { t } = useTranslation();
   const players = search.query.data;
-  const matching = groups.filter(({ name }) => folded(name).includes(folded(search.q ?? "")));
+  const matching = groups.filter(({ name }) => foldText(name).includes(foldText(search.q ?? "")));
   const headed = matching.length > 0 || Boolean(groupsAction && !search.q);
 
   const items = [

@@ -1,9 +1,9 @@
-import { Argument } from "commander";
 import { listAccounts } from "../../accounts/queries.js";
 import { listArtists } from "../../catalogue/artists.js";
 import { presentArtwork } from "../../catalogue/present.js";
 import { listAllWorks } from "../../catalogue/queries.js";
 import { flagsOf, lastDayOf, tiersOf } from "../accountOptions.js";
+import { createChoiceArgument } from "../choiceArgument.js";
 import { formatTable } from "../table.js";
 
 const LISTS = {
@@ -50,7 +50,9 @@ export const command = {
   name: "list",
   description: "list accounts, works or artists",
   define: (list) =>
-    list.addArgument(new Argument("[what]").choices(Object.keys(LISTS)).default("accounts")),
+    list.addArgument(
+      createChoiceArgument("[what]", "what to list", Object.keys(LISTS)).default("accounts"),
+    ),
   async run(services, { args: [what] }) {
     const { load, columns } = LISTS[what];
     const records = await load(services);

@@ -1,9 +1,9 @@
-import { Argument } from "commander";
 import { utcDay } from "../../../core/plays.js";
 import { presentOwnWork } from "../../results/present.js";
 import { listWaitingWorks } from "../../results/queries.js";
 import { decide, DECISIONS, readWorkId } from "../../review/decide.js";
 import { mailDecision } from "../../studio/mailArtist.js";
+import { createChoiceArgument } from "../choiceArgument.js";
 import { formatTable } from "../table.js";
 
 function watchUrl({ media, clock }, { mediaKey, files }) {
@@ -39,7 +39,7 @@ export const command = {
   description: "list the works that are waiting, or decide on one",
   define: (review) =>
     review
-      .addArgument(new Argument("[decision]", "leave out to list").choices(Object.keys(DECISIONS)))
+      .addArgument(createChoiceArgument("[decision]", "leave out to list", Object.keys(DECISIONS)))
       .argument("[id]", "the work's id")
       .option("--reason <text>", "why it is rejected or withdrawn; the artist reads this"),
 

@@ -1,9 +1,9 @@
-import { Argument } from "commander";
 import { z } from "zod";
 import { SETTLEMENT_MOVES, SETTLEMENT_STATUSES } from "../../../core/settlement.js";
 import { readPeriod, settledPeriod } from "../../settlements/commandInput.js";
 import { statementsTable } from "../../settlements/commandTables.js";
 import { moveStatement } from "../../settlements/moveStatement.js";
+import { createChoiceArgument } from "../choiceArgument.js";
 
 async function idsToMove(db, target, { status, all }) {
   if (!all) {
@@ -25,7 +25,7 @@ export const command = {
   define: (statement) =>
     statement
       .argument("<id>", "the statement's id, or a month with --all")
-      .addArgument(new Argument("<status>", "its new status").choices(SETTLEMENT_STATUSES))
+      .addArgument(createChoiceArgument("<status>", "its new status", SETTLEMENT_STATUSES))
       .option("--reason <text>", "why it is held; the artist reads this")
       .option("--all", "move every statement of the month that can move, except held ones"),
 
