@@ -2,6 +2,8 @@ ALTER TABLE artworks
   -- Tiers in which it was live before, whose holders may still report plays of it.
   ADD past_tiers text[] NOT NULL DEFAULT '{}',
   ADD withdrawn_by_artist boolean NOT NULL DEFAULT false,
+  -- True once the work has left the approved or live status, until the operator next reviews it.
+  ADD approval_expired boolean NOT NULL DEFAULT false,
   ADD resubmitted_at timestamptz;
 
 -- A file from the studio and its text, until it has been converted into a work.

@@ -1,6 +1,12 @@
 import { z } from "zod";
 import { findWork } from "../catalogue/queries.js";
-import { listFirst, lockReview, storeReview } from "./queries.js";
+import {
+  deleteFailedUpload,
+  hasConvertingUpload,
+  listFirst,
+  lockReview,
+  storeReview,
+} from "./queries.js";
 
 /** The operator's decisions: the status that each gives, and those from which it makes sense. */
 export const DECISIONS = {
@@ -36,6 +42,13 @@ export async function decide(db, id, { decision, reason }, now) {
         `The work is ${current}, and must be ${anyOf.format(from)} to become ${status}.`,
       );
     }
+    if (current === "pending" && status === "live" && review.approvalExpired) {
+      throw new Error(`The artist changed work ${id} after its approval. Approve it again first.`);
+    }
+    if (await hasConvertingUpload(tx, id)) {
+      throw new Error(`A new video for work ${id} is converting. Decide once it is pending.`);
+    }
+    await deleteFailedUpload(tx, id);
     await storeReview(tx, id, { status, reason }, now);
     if (status === "live" && !review.firstLiveAt) await listFirst(tx, id);
     return findWork(tx, id);

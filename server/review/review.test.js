@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { HOUR } from "../../core/clock.js";
 import { outcome, startTestServer } from "../../test/server/harness.js";
+import { insertUpload } from "../studio/uploadQueries.js";
 
 const t = await startTestServer();
 after(() => t.close());
@@ -64,4 +65,22 @@ test("a decision that makes no sense is refused", async () => {
   await assert.rejects(t.admin("review", "live", "Névoa"), /work's id/);
   await assert.rejects(t.admin("review", "live", randomUUID()), /No work has/);
   await assert.rejects(t.admin("edit", id), /what to change/);
+});
+
+test("a decision is accepted in any letter case", async () => {
+  const work = await submit("Cinza");
+  await t.admin("review", "Live", work.id);
+  assert.equal(outcome(await viewer.api.get(`/artworks/${work.id}`)), "200");
+});
+
+test("a decision is refused while a replacement video is converting", async () => {
+  const work = await submit("Cinza");
+  const upload = {
+    artistId: artist.artistId,
+    artworkId: work.id,
+    file: { id: randomUUID(), name: "cinza.mov" },
+    text: { title: "Cinza II", description: "", sourceLang: "pt" },
+  };
+  await insertUpload(t.db, upload, t.clock.now());
+  await assert.rejects(t.admin("review", "live", work.id), /is converting/);
 });

@@ -1,14 +1,12 @@
+import ISO6391 from "iso-639-1";
 import { LANGUAGES } from "../../core/languages.js";
 
-const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"];
-const english = new Intl.DisplayNames("en", { type: "language", fallback: "none" });
+// LANGUAGES lists Chinese by script, and Intl labels "tw" the same as "ak".
+const EXCLUDED_CODES = ["zh", "tw"];
 
-/** The interface languages and every ISO 639-1 language, without its retired codes. */
 export const WORK_LANGUAGES = [
   ...LANGUAGES,
-  ...LETTERS.flatMap((first) => LETTERS.map((second) => first + second)).filter(
-    (code) => english.of(code) && !/^(in|iw|ji|jw|mo|sh|tw|zh)$/.test(code),
-  ),
+  ...ISO6391.getAllCodes().filter((code) => !EXCLUDED_CODES.includes(code)),
 ];
 
 /** Options for a select, named and sorted in the reader's language. */

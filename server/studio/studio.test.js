@@ -83,6 +83,8 @@ test("text that was not reviewed never goes live", async () => {
   await studio.post(path, titled("Cinza"));
   assert.equal(await standing(), "Cinza: pending");
 
+  await assert.rejects(t.admin("review", "live", work.id), /Approve it again first/);
+  await t.admin("review", "approve", work.id);
   await t.admin("review", "live", work.id);
   assert.equal((await studio.post(path, titled("Anything"))).status, 409);
   assert.equal(await standing(), "Cinza: live");

@@ -267,3 +267,7 @@ main > .notice {
     transition: none !important;
   }
 }
+
+:lang(ko) {
+  word-break: keep-all;
+}
