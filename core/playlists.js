@@ -21,4 +21,4 @@ export const playlistInput = z.object({
 });
 
 export const playlistChanges = playlistInput.partial();
-export const playlistItemInput = z.object({ artworkId });
+export const playlistItemInput = z.object({ artworkId, position: z.int().min(0).optional() });

@@ -18,6 +18,7 @@ export const playlistQuery = (api, id) => ({
 export const createPlaylist = (api, playlist) => api.post("/playlists", playlist);
 export const changePlaylist = (api, id, changes) => api.patch(pathOf(id), changes);
 export const deletePlaylist = (api, id) => api.delete(pathOf(id));
-export const addToPlaylist = (api, id, artworkId) => api.post(`${pathOf(id)}/items`, { artworkId });
+export const addToPlaylist = (api, id, artworkId, position) =>
+  api.post(`${pathOf(id)}/items`, { artworkId, position });
 export const removeFromPlaylist = (api, id, artworkId) =>
   api.delete(`${pathOf(id)}/items/${artworkId}`);

@@ -62,11 +62,12 @@ export function usePlaylistEdits() {
       showAtOnce(id, { items: without(id, artworkId) }, () =>
         playlists.removeFromPlaylist(api, id, artworkId),
       ),
-    placeItem(id, item, index) {
+    insertItem(id, item, index) {
+      // An Undo toast can outlive its playlist.
+      if (!client.getQueryData(playlists.playlistKey(id))) return;
       const items = without(id, item.artworkId);
       items.splice(index, 0, item);
-      const artworkIds = items.map(({ artworkId }) => artworkId);
-      showAtOnce(id, { items }, () => playlists.changePlaylist(api, id, { artworkIds }));
+      showAtOnce(id, { items }, () => playlists.addToPlaylist(api, id, item.artworkId, index));
     },
     async destroy(id) {
       await playlists.deletePlaylist(api, id);

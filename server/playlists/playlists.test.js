@@ -44,6 +44,13 @@ test("works added and removed from several phones at once are none of them lost"
   assert.deepEqual(idsIn((await api.get(path)).body).sort(), [b.id, c.id].sort());
 });
 
+test("moving a work keeps a work that another phone has added", async () => {
+  const path = await pathOf([a, b]);
+  await api.post(`${path}/items`, { artworkId: c.id });
+  const { body: playlist } = await api.post(`${path}/items`, { artworkId: b.id, position: 0 });
+  assert.deepEqual(idsIn(playlist), [b.id, a.id, c.id]);
+});
+
 test("a bad edit is refused whole", async () => {
   const path = await pathOf([a]);
   const before = (await api.get(path)).body;

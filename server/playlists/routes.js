@@ -6,6 +6,12 @@ import { createPlaylist, editPlaylist, removePlaylist } from "./editing.js";
 import { playlistRecord, presentPlaylists } from "./present.js";
 import { findPlaylist, listPlaylists } from "./queries.js";
 
+/** Without `position`, `artworkId` is appended unless `artworkIds` already contains it. */
+function insertArtworkId(artworkIds, { artworkId, position }) {
+  if (position === undefined) return [...new Set([...artworkIds, artworkId])];
+  return artworkIds.filter((id) => id !== artworkId).toSpliced(position, 0, artworkId);
+}
+
 export function addPlaylists(server) {
   const { route, db } = server;
 
@@ -64,13 +70,13 @@ export function addPlaylists(server) {
     {
       method: "POST",
       path: "/playlists/:id/items",
-      summary: "Add a work at the end, unless the playlist has it",
+      summary: "Add a work, or move it to a position",
       body: playlistItemInput,
       errors: ["playlist_full"],
     },
     ({ account, params, body }) =>
       editPlaylist(server, account, params.id, ({ artworkIds }) => ({
-        artworkIds: [...new Set([...artworkIds, body.artworkId])],
+        artworkIds: insertArtworkId(artworkIds, body),
       })),
   );
 

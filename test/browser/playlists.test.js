@@ -11,8 +11,10 @@ const row = (phone, name) => phone.page.getByRole("button", { name: new RegExp(`
 
 /** Does something that saves the playlist, and returns its titles as the server then has them. */
 async function savedOrder(phone, action) {
-  const saving = (response) => ["PATCH", "DELETE"].includes(response.request().method());
-  const [response] = await Promise.all([phone.page.waitForResponse(saving), action()]);
+  const isPlaylistWrite = (response) =>
+    response.url().includes("/playlists/") &&
+    ["POST", "PATCH", "DELETE"].includes(response.request().method());
+  const [response] = await Promise.all([phone.page.waitForResponse(isPlaylistWrite), action()]);
   return (await response.json()).items.map(({ artwork }) => artwork?.title);
 }
 

@@ -28,13 +28,13 @@ export default function PlaylistItems({ playlist: { id, items }, scroller }) {
   const last = items.length - 1;
 
   function moveTo(to) {
-    edits.placeItem(id, chosen, to);
+    edits.insertItem(id, chosen, to);
     showToast(t("playlists.moved", { title, position: to + 1 }));
   }
 
   function remove() {
     edits.removeItem(id, chosen.artworkId);
-    const undo = { label: t("common.undo"), onPress: () => edits.placeItem(id, chosen, index) };
+    const undo = { label: t("common.undo"), onPress: () => edits.insertItem(id, chosen, index) };
     showToast(t("playlists.removed", { title }), { action: chosen.artwork && undo });
   }
 
@@ -60,7 +60,7 @@ export default function PlaylistItems({ playlist: { id, items }, scroller }) {
         dragActivationDelay={0}
         onDragStart={() => screen.tap()}
         onDragEnd={({ fromIndex, toIndex }) =>
-          fromIndex !== toIndex && edits.placeItem(id, items[fromIndex], toIndex)
+          fromIndex !== toIndex && edits.insertItem(id, items[fromIndex], toIndex)
         }
       />
       {items.length > rows && (
