@@ -8,7 +8,7 @@ import { hasWorks, locate, timelineOf } from "./timeline.js";
 
 export { nextScheduleChange } from "./programmeSchedules.js";
 
-export const EXHIBITION_DELAY_MS = MINUTE;
+const EXHIBITION_DELAY_MS = MINUTE;
 
 export const BLANK_STATE = {
   pairing: null,
@@ -26,7 +26,7 @@ export const BLANK_STATE = {
   schedules: [],
   content: null,
   hold: null,
-  scheduleAnchor: null,
+  scheduleAnchors: [],
   storePlaylistIds: [],
   admin: null,
 };

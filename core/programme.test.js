@@ -4,6 +4,7 @@ import { entry, MONDAY, pairedState } from "../test/screens/states.js";
 import { DAY, HOUR, MINUTE, SECOND } from "./clock.js";
 import { stateAfter } from "./commands.js";
 import { BLANK_STATE, canResumeSchedule, nextScheduleChange, programmeAt } from "./programme.js";
+import { carriedOver } from "./programmeAnchors.js";
 
 const at = (hours) => MONDAY + hours * HOUR;
 const send = (state, payload, now) => stateAfter(state, { kind: "setContent", payload }, now);
@@ -120,4 +121,14 @@ test("a wall stops 30 days after its last renewal, or when the access ends if th
   assert.equal(why(state, MONDAY + 30 * DAY), "holding null");
   const ending = { ...state, access: { ...state.access, viewingAccessUntil: at(5) } };
   assert.equal(why(ending, at(5)), "holding null");
+});
+
+test("a playlist edit keeps a member in sync while its own schedule overrides the group's", () => {
+  const groupOnly = { ...week, schedules: [week.schedules[0]] };
+  const day = { ...week.playlists.day, artworkIds: ["sky", "dune", "fern", "tide"] };
+  function getProgrammeAfterEdit(state) {
+    const edited = { ...state, playlists: { ...state.playlists, day } };
+    return programmeAt(carriedOver(state, edited, at(12.5)), at(15));
+  }
+  assert.deepEqual(getProgrammeAfterEdit(week), getProgrammeAfterEdit(groupOnly));
 });

@@ -7,9 +7,15 @@ import { hasWorks, isSameContent, offsetOf, timelineOf } from "./timeline.js";
 
 const heldSince = (state) => state.hold?.since ?? 0;
 
-function scheduleAnchorFor(state, { playlistId }, anchor, now) {
+/** Returns `state.scheduleAnchors` with the current run of `playlistId` set to `anchor`. */
+function setScheduleAnchor(state, playlistId, anchor, now) {
   const start = scheduledStart(state, playlistId, now);
-  return anchor === start ? null : { playlistId, start, anchor };
+  const otherAnchors = state.scheduleAnchors.filter((item) => item.playlistId !== playlistId);
+  return anchor === start ? otherAnchors : [...otherAnchors, { playlistId, start, anchor }];
+}
+
+function omitPlayerSchedules(state) {
+  return { ...state, schedules: state.schedules.filter((entry) => entry.targetType === "group") };
 }
 
 function showingKey(state, now) {
@@ -37,7 +43,7 @@ export function inStepWith(state, leader, now) {
   const cue = cueAt(state, now);
   const { anchor, pausedAt = null } = cueAt(leader, now);
   if (cue.scheduleId) {
-    return { ...state, scheduleAnchor: scheduleAnchorFor(state, cue, anchor, now) };
+    return { ...state, scheduleAnchors: setScheduleAnchor(state, cue.playlistId, anchor, now) };
   }
   return {
     ...state,
@@ -85,6 +91,26 @@ function anchorKeepingPlace(before, after, cue, now) {
   return (cue.pausedAt ?? now) - offsetOf(stays, index) - positionMs;
 }
 
+/** The group's playlist keeps an anchor too while the screen's own schedule overrides it. */
+function carryScheduleAnchors(before, after, now) {
+  const cuePairs = [
+    [scheduledCue(omitPlayerSchedules(before), now), scheduledCue(omitPlayerSchedules(after), now)],
+    [scheduledCue(before, now), scheduledCue(after, now)],
+  ];
+  let scheduleAnchors = [];
+  for (const [oldCue, newCue] of cuePairs) {
+    if (!isSameContent(oldCue, newCue)) continue;
+    const anchor = anchorKeepingPlace(before, after, oldCue, now);
+    scheduleAnchors = setScheduleAnchor(
+      { ...after, scheduleAnchors },
+      oldCue.playlistId,
+      anchor,
+      now,
+    );
+  }
+  return scheduleAnchors;
+}
+
 /**
  * The state after an edit to playlists, schedules or groups, anchored so that the work on the
  * wall plays on. What was held by hand ends if the edit changed the scheduled playlist.
@@ -92,13 +118,10 @@ function anchorKeepingPlace(before, after, cue, now) {
 export function carriedOver(before, after, now) {
   const inPlace = (cue) => ({ ...cue, anchor: anchorKeepingPlace(before, after, cue, now) });
   const hold = liveHold(before, now) && liveHold(after, now);
-  const scheduled = scheduledCue(before, now);
   return {
     ...after,
     content: after.content && inPlace(after.content),
     hold: hold && { ...inPlace(hold), until: nextScheduleChange(after, now)?.at ?? null },
-    scheduleAnchor: isSameContent(scheduled, scheduledCue(after, now))
-      ? scheduleAnchorFor(after, scheduled, inPlace(scheduled).anchor, now)
-      : null,
+    scheduleAnchors: carryScheduleAnchors(before, after, now),
   };
 }

@@ -43,12 +43,14 @@ export function scheduledCue(state, now) {
 
   const { playlistId } = entry;
   const start = scheduledStart(state, playlistId, now);
-  const moved = state.scheduleAnchor;
+  const override = state.scheduleAnchors.find(
+    (item) => item.playlistId === playlistId && item.start === start,
+  );
   return {
     reason: entry.targetType === "group" ? "groupSchedule" : "schedule",
     scheduleId: entry.id,
     playlistId,
-    anchor: moved?.playlistId === playlistId && moved.start === start ? moved.anchor : start,
+    anchor: override?.anchor ?? start,
   };
 }
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LANGUAGES } from "../../core/languages.js";
 import { pageOf } from "../http/paging.js";
 import { searchCities } from "./search.js";
 
@@ -20,9 +21,19 @@ export function addCities({ route }) {
       path: "/cities",
       summary: "Search cities by name, in any script",
       access: "account",
-      query: z.object({ q: z.string().max(200).default("") }),
-      response: pageOf(cityRecord),
+      query: z.object({
+        q: z.string().max(200).default(""),
+        language: z.enum(LANGUAGES).optional(),
+      }),
+      response: pageOf(cityRecord.extend({ countryName: z.string() })),
     },
-    async ({ query }) => ({ items: await searchCities(query.q), next: null }),
+    async ({ account, query }) => {
+      const regionNames = new Intl.DisplayNames(query.language ?? account.locale, {
+        type: "region",
+      });
+      const cities = await searchCities(query.q);
+      const items = cities.map((city) => ({ ...city, countryName: regionNames.of(city.country) }));
+      return { items, next: null };
+    },
   );
 }

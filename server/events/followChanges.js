@@ -26,7 +26,6 @@ export function followChanges(server, { bus, presence, states, apps }) {
   bus.on("change", (subject) => {
     const { userId, playlistId, artworkId } = subject;
     unfollowed.add(subject);
-    if (playlistId) unfollowed.add({ deletedPlaylistId: playlistId });
     if (playlistId || artworkId) contentChangedAt = nextMoment();
     if (!userId) return;
     // A deleted account's screens can no longer be looked up.

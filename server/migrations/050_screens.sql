@@ -47,7 +47,7 @@ CREATE TABLE players (
   label boolean NOT NULL DEFAULT true,
   city_id text,
   -- The parts of the screen's state that commands move.
-  playback jsonb NOT NULL DEFAULT '{"content": null, "hold": null, "scheduleAnchor": null}',
+  playback jsonb NOT NULL DEFAULT '{"content": null, "hold": null, "scheduleAnchors": []}',
   store_playlist_ids uuid[] NOT NULL DEFAULT '{}',
   -- What the wall last said that it holds.
   storage jsonb,

@@ -45,7 +45,7 @@ test("screens are listed in pages, by group, by id and by name", async () => {
 test("name, sound, label and city reach the wall", async () => {
   const ann = await t.make.account();
   const wall = await pairWall(t, ann);
-  const [city] = (await ann.api.get("/cities?q=seoul")).body.items;
+  const [{ countryName, ...city }] = (await ann.api.get("/cities?q=seoul")).body.items;
   const changes = { name: ' "Grand"  hall ', sound: true, label: false, cityId: city.id };
   const { body: player } = await ann.api.patch(wall.path, changes);
   assert.deepEqual(player.city, city);

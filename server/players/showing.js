@@ -9,12 +9,6 @@ const PLAYLIST_IDS = `
 export const SHOWS_PLAYLIST = `
   p.owner_id = (SELECT owner_id FROM playlists WHERE id = $1) AND $1 = ANY(${PLAYLIST_IDS})`;
 
-// Deleting a playlist has already cleared it from the exhibitions that showed it.
-export const SHOWED_DELETED_PLAYLIST = `
-  NOT EXISTS (SELECT FROM playlists WHERE id = $1)
-  AND ($1 = ANY(p.store_playlist_ids) OR $1 = (p.playback #>> '{content,playlistId}')::uuid
-    OR (x.player_id IS NOT NULL AND x.offline_playlist_id IS NULL))`;
-
 export const SHOWS_ARTWORK = `(
   $1 = (p.playback #>> '{content,artworkId}')::uuid
   OR EXISTS (

@@ -1,10 +1,5 @@
 import { arrayAt, columnsOf, lockedIds } from "./bulkSql.js";
-import {
-  ADMIN_SETTINGS,
-  SHOWED_DELETED_PLAYLIST,
-  SHOWS_ARTWORK,
-  SHOWS_PLAYLIST,
-} from "./showing.js";
+import { ADMIN_SETTINGS, SHOWS_ARTWORK, SHOWS_PLAYLIST } from "./showing.js";
 
 /** A scope is an object with one of these keys. */
 const SCOPES = {
@@ -16,7 +11,6 @@ const SCOPES = {
   playerAndGroupOf: `p.id = ANY($1::uuid || ARRAY(
     SELECT id FROM players WHERE group_id = (SELECT group_id FROM players WHERE id = $1)))`,
   playlistId: SHOWS_PLAYLIST,
-  deletedPlaylistId: SHOWED_DELETED_PLAYLIST,
   artworkId: SHOWS_ARTWORK,
 };
 

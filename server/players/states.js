@@ -113,8 +113,8 @@ export function perSetup(compute) {
 
 export const distinctStates = (screens) => [...new Set(screens.map(({ setup }) => setup.state))];
 
-export const playbackJson = ({ content, hold, scheduleAnchor }) =>
-  JSON.stringify({ content, hold, scheduleAnchor });
+export const playbackJson = ({ content, hold, scheduleAnchors }) =>
+  JSON.stringify({ content, hold, scheduleAnchors });
 
 const written = new WeakMap();
 

@@ -21,7 +21,7 @@ function playbackOf(playlistId, paused, now) {
   const content = { playlistId, anchor: now - HOUR };
   const pausedAt = content.anchor + 9 * SECOND;
   const hold = paused ? { ...content, pausedAt, since: pausedAt, over: null, until: null } : null;
-  return { content, hold, scheduleAnchor: null };
+  return { content, hold, scheduleAnchors: [] };
 }
 
 async function seedScreen(db, screen, { ownerId, playlist, now }) {
