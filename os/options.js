@@ -4,16 +4,15 @@ import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { Command, InvalidArgumentError, Option } from "commander";
+import { isSecureAddress } from "../core/addresses.js";
 import { holdsPlayer } from "./shelf.js";
 
-const LOOPBACK = ["localhost", "127.0.0.1", "[::1]"];
 const BUILT_PLAYER = fileURLToPath(new URL("../display/dist", import.meta.url));
 const DATA_FOLDER = join(homedir(), ".local/state/oriel-os");
 
-function serverAddress(text) {
+function parseServerUrl(text) {
   const url = URL.parse(text);
-  const isLocal = url?.protocol === "http:" && LOOPBACK.includes(url.hostname);
-  if (url?.protocol !== "https:" && !isLocal) {
+  if (!url || !isSecureAddress(url.href)) {
     throw new InvalidArgumentError("It must start with https://, unless it is this machine.");
   }
   return url.origin;
@@ -38,7 +37,7 @@ const absolute = (path) => resolve(path);
 export function defineOptions() {
   return new Command("npm run os --")
     .description("Runs the Oriel display in Chromium, with updates and automatic recovery.")
-    .requiredOption("--server <url>", "the Oriel server", serverAddress)
+    .requiredOption("--server <url>", "the Oriel server", parseServerUrl)
     .option("--key <file>", "the public key that updates must be signed for", publicKeyIn)
     .option("--data <folder>", "where this box keeps everything", absolute, DATA_FOLDER)
     .option("--player <folder>", "the built-in player", absolute, BUILT_PLAYER)

@@ -96,6 +96,19 @@ test("with recovery off a fault is reported and left, until it is turned on", as
   assert.equal(box.browsers.length, 2);
 });
 
+test("unpairing enables recovery again", async (context) => {
+  const box = await startBox(context);
+  await turnRecoveryOff(box);
+  await box.browser.crash();
+  await owner.api.delete(`/players/${box.player.id}`);
+
+  await until(async () => {
+    await box.pass(1);
+    return box.browsers.length > 1;
+  });
+  assert.equal(box.saved().autoRecovery, true);
+});
+
 test("a picture that comes back by itself ends its fault with no restart", async (context) => {
   const box = await startBox(context);
   await turnRecoveryOff(box);

@@ -23,7 +23,10 @@ export function createServerClient({ serverUrl, getToken, clock, stopped }) {
         body: JSON.stringify(body),
         signal: controller.signal,
       });
-      if (!response.ok) throw new Error(`${path} answered ${response.status}`);
+      if (!response.ok) {
+        const { status } = response;
+        throw Object.assign(new Error(`${path} returned HTTP ${status}`), { status });
+      }
       return await read(response, stillAlive);
     } finally {
       cancelTimer();

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { CAPABILITIES } from "../core/players.js";
 import { createTrustedTime } from "../core/trustedTime.js";
 import { createKiosk } from "./kiosk.js";
 import { openMemory } from "./memory.js";
@@ -7,8 +8,6 @@ import { createReporter } from "./reporter.js";
 import { createServerClient } from "./serverClient.js";
 import { openShelf } from "./shelf.js";
 import { createUpdater } from "./updater.js";
-
-const CAPABILITIES = ["groups", "schedules", "admin", "offline", "rotation"];
 
 /**
  * Keeps a picture on the wall, applies updates, and tells the server about both.
@@ -65,10 +64,20 @@ export function startSupervisor(parts) {
   async function deliver() {
     const { update, faults } = memory.read();
     const { version } = shelf.current();
-    const answer = await server.report({ version, hasKey: Boolean(publicKey), update, faults });
-    time.correct(answer.serverTime);
-    if (answer.autoRecovery === memory.read().autoRecovery) return;
-    memory.note({ autoRecovery: answer.autoRecovery });
+    try {
+      const response = await server.report({ version, hasKey: Boolean(publicKey), update, faults });
+      time.correct(response.serverTime);
+      setAutoRecovery(response.autoRecovery);
+    } catch (error) {
+      // 401 means unpaired: no app can enable recovery, so the default applies again.
+      if (error.status === 401) setAutoRecovery(true);
+      throw error;
+    }
+  }
+
+  function setAutoRecovery(autoRecovery) {
+    if (autoRecovery === memory.read().autoRecovery) return;
+    memory.note({ autoRecovery });
     recovery.restartIfDue();
   }
 

@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from "../core/clock.js";
 // Time for the old page to send its ack before it is closed.
 const HANDOVER_MS = SECOND;
 const PICTURE_MS = 3 * SECOND;
+const MAX_STILL_MS = 2 * SECOND;
 const LONGEST_MS = MINUTE;
 
 /**
@@ -14,8 +15,9 @@ export function startTrial({ clock, begin }) {
   const timers = [clock.after(HANDOVER_MS, begin), clock.after(LONGEST_MS, () => trial.onFault())];
 
   trial.verdict = new Promise((resolve, reject) => {
-    trial.onPicture = (shownMs, { connected }) => {
-      if (shownMs >= PICTURE_MS && connected) resolve(true);
+    trial.onPicture = (shownMs, { connected, stillMs }) => {
+      // `stillMs` grows while the holding picture replaces a work that failed to load.
+      if (shownMs >= PICTURE_MS && stillMs < MAX_STILL_MS && connected) resolve(true);
     };
     trial.onFault = () => resolve(false);
     trial.abandon = () => reject(new Error("the supervisor is stopping"));

@@ -134,6 +134,15 @@ test("a release that draws but cannot reach the server is rolled back", async (c
   assert.equal(await outcomeOf(box), "rolledBack, runs 1.0.0");
 });
 
+test("a release that cannot load any work is rolled back", async (context) => {
+  const box = await startBox(context);
+  box.getStillMs = (version) => (version === "1.0.0" ? 0 : 3000);
+  await beginTrial(box);
+  box.shows = () => true;
+  await box.pass(60);
+  assert.equal(await outcomeOf(box), "rolledBack, runs 1.0.0");
+});
+
 test("stopping during the trial comes back on the old version", async (context) => {
   const box = await startBox(context);
   await beginTrial(box);

@@ -29,6 +29,7 @@ export async function startScriptedBox(t, owner, { withDisplay, ...parts } = {})
         identity,
         showing: box.shows(version),
         connected: box.connects(version),
+        stillMs: box.getStillMs(version),
         admin: box.settings,
       }));
       if (!withDisplay) return { stop() {} };
@@ -50,6 +51,7 @@ export async function startScriptedBox(t, owner, { withDisplay, ...parts } = {})
     browsers: [],
     shows: () => true,
     connects: () => true,
+    getStillMs: () => 0,
     saved: () => JSON.parse(readFileSync(join(dataDir, "state.json"), "utf8")),
     pass: (seconds) => clock.advance(seconds * SECOND),
     apply: (payload) => box.browser.host.applyUpdate(payload),
