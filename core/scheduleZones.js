@@ -2,13 +2,19 @@ import { DAY, MINUTE } from "./clock.js";
 
 const WEEK = 7 * DAY;
 
+// Older TV browsers know these zones only by their previous names, which every engine accepts.
+const ZONE_ALIASES = new Map([
+  ["europe/kyiv", "Europe/Kiev"],
+  ["america/nuuk", "America/Godthab"],
+]);
+
 const zones = new Map();
 
 function zoneNamed(tz) {
   const key = tz.toLowerCase();
   if (!zones.has(key)) {
     const formatter = new Intl.DateTimeFormat("en-US", {
-      timeZone: tz,
+      timeZone: ZONE_ALIASES.get(key) ?? tz,
       hour12: false,
       year: "numeric",
       month: "numeric",

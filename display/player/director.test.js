@@ -60,3 +60,8 @@ test("stores the exhibition, then what is on, what is next, other schedules and 
     ["shown", "a", "b", "noon", "night", "asked"],
   );
 });
+
+test("a disabled exhibition has no storage priority", () => {
+  const state = { ...EXHIBITING, admin: { ...EXHIBITING.admin, offlineExhibition: false } };
+  assert.equal(storingOrder(state, TEST_START)[0].id, "a");
+});

@@ -7,6 +7,7 @@ import { openLibrary } from "./library.js";
 import { openLink } from "./link.js";
 import { openMemory } from "./memory.js";
 import { createMonitor } from "./monitor.js";
+import { normalizeState } from "./normalizeState.js";
 import { createPlayTotals } from "./playTotals.js";
 import { createServerTime } from "./serverTime.js";
 import { createSources } from "./sources.js";
@@ -38,7 +39,7 @@ export async function startPlayer(parts) {
   const check = createMonitor({ stage, clock, onPlayed: plays.add });
   const reporter = createStatusReporter({ send: (message) => link.send(message), clock, library });
 
-  let state = { ...BLANK_STATE, ...memory.get("state") };
+  let state = normalizeState(memory.get("state"));
   let unreachableSince = 0;
   let health = { showing: false, stillMs: 0 };
   let cancelTick = clock.after(FIRST_CONTACT_MS, tick);
@@ -65,7 +66,7 @@ export async function startPlayer(parts) {
       memory.set("weather", null);
       library?.clear();
     }
-    state = { ...BLANK_STATE, ...next };
+    state = normalizeState(next);
     library?.want(storingOrder(state, time.now()));
     tick();
     memory.set("state", state);

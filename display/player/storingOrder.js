@@ -6,7 +6,7 @@ export function storingOrder(state, now) {
   const { artwork, playlistId } = programmeAt(state, now);
   const ids = new Set([
     // The exhibition is what the wall falls back on, so nothing may push it out.
-    ...idsIn(state.admin?.offlinePlaylistId),
+    ...(state.admin?.offlineExhibition ? idsIn(state.admin.offlinePlaylistId) : []),
     ...idsIn(playlistId),
     ...(artwork ? [artwork.id] : []),
     ...idsIn(nextScheduleChange(state, now)?.entry?.playlistId),
