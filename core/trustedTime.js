@@ -1,5 +1,7 @@
 import { DAY, HOUR, SECOND } from "./clock.js";
 
+const YEAR = 365 * DAY;
+
 /**
  * A device's clock, corrected by the server's and never running backwards between contacts.
  * `saved` is an earlier `snapshot()`, so that setting the clock back while off gains nothing.
@@ -11,8 +13,10 @@ export function createTrustedTime(clock, saved) {
   function now() {
     const [shown, elapsed] = [clock.now(), clock.elapsed()];
     const runOn = floor.time + (elapsed - floor.elapsed);
-    // A device that was far behind has since been put right, so its correction is void.
-    if (offset > DAY && shown > runOn - HOUR) offset = 0;
+    // The offset is dropped once the device's clock has been corrected. Unless it was years behind,
+    // a reading well past `runOn` is treated as elapsed time, which never extends offline access.
+    const wasCorrected = shown > runOn - HOUR && (shown < runOn + HOUR || offset > YEAR);
+    if (offset > DAY && wasCorrected) offset = 0;
     // A clock that was set back runs on from here, so that time spent switched off still counts.
     if (shown + offset < runOn - SECOND) offset = runOn - shown;
     // The monotonic clock stops while a device sleeps, so the wall clock may move the floor up.

@@ -44,6 +44,13 @@ test("days that pass while the device is off still count after its clock was set
   assert.equal(tenDaysOn.now(), TRUE_TIME + 10 * DAY);
 });
 
+test("a clock that is 20 days slow keeps its offset after 45 days switched off", () => {
+  const time = createTrustedTime(deviceClock(TRUE_TIME - 20 * DAY));
+  time.correct(TRUE_TIME);
+  const restarted = createTrustedTime(deviceClock(TRUE_TIME + 25 * DAY), time.snapshot());
+  assert.equal(restarted.now(), TRUE_TIME + 45 * DAY);
+});
+
 test("the server brings back a clock that had run ahead", () => {
   const time = createTrustedTime(deviceClock(TRUE_TIME + 99 * DAY));
   time.now();

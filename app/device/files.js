@@ -63,7 +63,11 @@ export const files = {
     withHandle(fileAt(path), FileMode.ReadOnly, (handle) =>
       blockHash({
         size: handle.size,
-        read: (_offset, length) => handle.readBytes(length),
+        async read(_offset, length) {
+          // readBytes and digest are synchronous, so yield to the event loop between blocks.
+          await new Promise((resolve) => setTimeout(resolve));
+          return handle.readBytes(length);
+        },
         sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
       }),
     ),

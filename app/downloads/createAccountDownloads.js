@@ -22,11 +22,24 @@ export function createAccountDownloads(services, store, userId) {
   const queue = createQueue(context);
   const inspection = createInspection(context);
 
-  // Adding and sweeping take turns, so that a sweep never deletes a folder that is being made.
+  // `add` and `reconcile` are serialized, so that a directory being created is never deleted.
   let lastTurn = Promise.resolve();
   const inTurn = (action) => (lastTurn = lastTurn.then(action, action));
-  const sweep = () => inTurn(() => queue.quiet().then(inspection.sweep)).catch(crashes.report);
   const checkAll = () => inspection.checkAll().catch(crashes.report);
+  const removedIds = new Set();
+
+  function reconcile() {
+    return inTurn(async () => {
+      await queue.quiet();
+      await inspection.reconcileDirectories(removedIds);
+    }).catch(crashes.report);
+  }
+
+  function remove(ids) {
+    for (const id of ids) removedIds.add(id);
+    shelf.drop(ids);
+    return reconcile();
+  }
 
   let lastUpkeep = -Infinity;
   function upkeep() {
@@ -37,8 +50,7 @@ export function createAccountDownloads(services, store, userId) {
       endsSoon(download, now),
     ).length;
     if (count > 0) showToast(language.i18n.t("downloads.endingSoon", { count }));
-    // If hydration failed, the index is empty in memory and `sweep` would delete every download.
-    if (store.persist.hasHydrated()) checkAll().then(sweep);
+    checkAll().then(reconcile);
   }
 
   return {
@@ -61,10 +73,8 @@ export function createAccountDownloads(services, store, userId) {
         shelf.enqueue(newArtworks);
       }),
 
-    remove(ids) {
-      shelf.drop(ids);
-      return sweep();
-    },
+    remove,
+    removeAll: async () => remove([...shelf.ids(), ...(await folders.listIds())]),
 
     /** For a stored file that would not play: its length, or its content, may have changed. */
     async recheck(id) {

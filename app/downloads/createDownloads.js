@@ -24,7 +24,7 @@ export function createDownloads(services) {
     store,
     of,
     count: () => current().ids().size,
-    removeAll: async () => files.supported && current().remove(current().ids()),
+    removeAll: async () => files.supported && current().removeAll(),
     recheck: (id) => current().recheck(id).catch(services.crashes.report),
     setWifiOnly: (wifiOnly) => store.setState({ wifiOnly }),
     restore: async () => store.persist.rehydrate(),

@@ -63,14 +63,20 @@ export function createInspection({ clock, shelf, folders }) {
       await repair(broken);
     },
 
-    /** Deletes the folders of works that are on the shelf no more. */
-    async sweep() {
-      const kept = shelf.ids();
-      await forEachInBatches(
-        clock,
-        (await folders.listIds()).filter((id) => !kept.has(id)),
-        folders.remove,
-      );
+    /**
+     * Deletes each unindexed directory that is in `removedIds` or has no record. Any other one lost
+     * its index entry, and is queued again: a complete file is verified without a new download.
+     */
+    async reconcileDirectories(removedIds) {
+      const indexedIds = shelf.ids();
+      const unindexedIds = (await folders.listIds()).filter((id) => !indexedIds.has(id));
+      const recovered = [];
+      await forEachInBatches(clock, unindexedIds, async (id) => {
+        const artwork = removedIds.has(id) ? null : await folders.readRecord(id);
+        if (artwork) recovered.push(artwork);
+        else await folders.remove(id);
+      });
+      if (recovered.length > 0) shelf.enqueue(recovered);
     },
   };
 }

@@ -5,7 +5,7 @@ import { checkAccess, fetchDownloadable } from "../api/downloads";
 export const PIECE_BYTES = 4 * 1024 * 1024;
 
 /** A failure with a name that the Downloads screen can explain. */
-export class DownloadProblem extends Error {
+class DownloadProblem extends Error {
   constructor(problem) {
     super(`The download stopped: ${problem}`);
     this.problem = problem;

@@ -166,3 +166,18 @@ test("a download plays on day 30, lapses on day 31 whatever the clock is then se
   await phone.airplaneMode(false);
   await framesAdvanceFromFile(phone);
 });
+
+test("signing out warns about downloads and then removes them", async () => {
+  const account = await server.make.account({ password: "a quiet window" });
+  const phone = await phoneWithFilm(account);
+  await phone.open("/settings");
+  await phone.tap("Sign out");
+  await phone.see("This removes 1 download from this phone.");
+  await phone.page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+
+  await phone.field("Email").fill(account.email);
+  await phone.field("Password").fill("a quiet window");
+  await phone.tap("Sign in");
+  await phone.tab("Settings");
+  await phone.see("No downloads yet");
+});
