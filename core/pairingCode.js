@@ -9,7 +9,7 @@ const WHOLE_CODE = /^[A-Z2-9]{8}$/;
 const CODE_IN_LINK = /^\s*oriel:\/\/pair\/?\?(?:[^#]*&)?code=([^&#]*)/i;
 
 /** What was typed, without separators, in capitals, and with 0 and 1 read as O and I. */
-export function normalizePairingCode(text) {
+function normalizePairingCode(text) {
   return text
     .normalize("NFKC")
     .toUpperCase()

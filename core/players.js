@@ -3,8 +3,8 @@ import { z } from "zod";
 import { FITS, ROTATIONS } from "./commands.js";
 
 export const CAPABILITIES = ["groups", "schedules", "admin", "offline", "rotation"];
-export const PLAYER_NAME_MAX = 40;
-export const GROUP_NAME_MAX = 60;
+const PLAYER_NAME_MAX = 40;
+const GROUP_NAME_MAX = 60;
 export const MAX_GROUP_MEMBERS = 2000;
 export const MAX_STORED_PLAYLISTS = 20;
 

@@ -1,6 +1,6 @@
 import { MINUTE } from "./clock.js";
 
-export const PIECE_STAY_MS = 5 * MINUTE;
+const PIECE_STAY_MS = 5 * MINUTE;
 
 /** How long a work stays up: the playlist's minutes, or else once through. */
 export function stayOf(artwork, stayMinutes) {

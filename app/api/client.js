@@ -16,9 +16,9 @@ export class ApiError extends Error {
   }
 }
 
-function toApiError({ response, code }) {
+function toApiError({ response, code }, hasTimedOut) {
   if (response?.data?.error?.code) return new ApiError(response.data.error, response);
-  if (code === "ETIMEDOUT") return new ApiError({ code: "slow" });
+  if (code === "ETIMEDOUT" || (!response && hasTimedOut)) return new ApiError({ code: "slow" });
   const away = !response || GATEWAY_STATUSES.includes(response.status);
   return new ApiError({ code: away ? "unreachable" : "unexpected" });
 }
@@ -27,8 +27,10 @@ function toApiError({ response, code }) {
 export function createApiClient({
   apiUrl,
   adapter,
+  clock,
   getToken,
   onAnswer,
+  onTimeout,
   onUnreachable,
   onRefusedToken,
 }) {
@@ -41,6 +43,7 @@ export function createApiClient({
 
   api.interceptors.request.use(
     (request) => {
+      request.sentAt = clock.elapsed();
       request.sentToken = getToken();
       if (request.sentToken) request.headers.Authorization = `Bearer ${request.sentToken}`;
       return request;
@@ -58,6 +61,7 @@ export function createApiClient({
 
   function fail(error) {
     if (error.code === "unreachable") onUnreachable();
+    if (error.code === "slow") onTimeout();
     throw error;
   }
 
@@ -65,7 +69,9 @@ export function createApiClient({
     (response) => (heardFromServer(response) ? response.data : fail(toApiError({}))),
     (failure) => {
       if (isCancel(failure)) throw failure;
-      const error = toApiError(failure);
+      // Android reports an expired call timeout as a generic network error.
+      const { sentAt, timeout } = failure.config;
+      const error = toApiError(failure, clock.elapsed() - sentAt >= timeout);
       if (heardFromServer(failure.response) && error.status === 401)
         onRefusedToken(failure.config.sentToken);
       fail(error);

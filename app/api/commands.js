@@ -3,6 +3,7 @@ import { COMMAND_TIMEOUT_MS, isPending } from "../../core/commands.js";
 import { ApiError } from "./client";
 
 const POLL_EVERY_MS = 2 * SECOND;
+const DELIVERY_ERRORS = ["no_ack", "not_delivered", "disconnected"];
 
 const lastPosts = new Map();
 
@@ -30,8 +31,9 @@ async function pollUntilSettled({ api, clock }, posting, pathOf) {
 export async function sendCommand(services, playerId, command, options) {
   const posting = postInOrder(services.api, `/players/${playerId}/commands`, command, options);
   const settled = await pollUntilSettled(services, posting, ({ id }) => `/commands/${id}`);
-  if (settled.state !== "acked") throw new ApiError({ code: "not_acked" });
-  return settled;
+  if (settled.state === "acked") return settled;
+  const wasRefused = Boolean(settled.error) && !DELIVERY_ERRORS.includes(settled.error);
+  throw new ApiError({ code: wasRefused ? "command_refused" : "not_acked" });
 }
 
 /** Resolves with how many members it was meant for, and the commands of those that `missed` it. */

@@ -36,6 +36,13 @@ test("an unacknowledged command fails after 15 seconds", async () => {
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: "not_acked" }));
 });
 
+test("a command that the screen refuses is not reported as unanswered", async () => {
+  const services = createMockServices({ id: "one", state: "failed", error: "noRelease" });
+  await expect(sendCommand(services, "hall", PAUSE)).rejects.toMatchObject({
+    code: "command_refused",
+  });
+});
+
 test("a failed poll does not fail a command that is acked later", async () => {
   const services = createMockServices(SENT);
   services.api.get.mockRejectedValueOnce(new Error("Network Error")).mockResolvedValue(ACKED);

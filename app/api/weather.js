@@ -4,9 +4,10 @@ import { keepPreviousData } from "@tanstack/react-query";
 export const fetchWeather = (api, { id, lat, lon }) =>
   api.get("/weather", { params: id ? { city: id } : { lat, lon } });
 
-export const citiesQuery = (api, q) => ({
-  queryKey: ["cities", q],
-  queryFn: async ({ signal }) => (await api.get("/cities", { params: { q }, signal })).items,
+export const citiesQuery = (api, q, language) => ({
+  queryKey: ["cities", q, language],
+  queryFn: async ({ signal }) =>
+    (await api.get("/cities", { params: { q, language }, signal })).items,
   staleTime: Infinity,
   placeholderData: keepPreviousData,
 });

@@ -8,9 +8,11 @@ import Skeleton from "./Skeleton";
 export default function QueryView({ query, skeleton = <Skeleton />, offlineMessage, children }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const gone = query.error?.status === 404;
 
-  if (query.data !== undefined && !gone) return children(query.data);
+  if (query.error?.status === 404) {
+    return <EmptyState icon="eye-off-outline" title={t("errors.not_found")} />;
+  }
+  if (query.data !== undefined) return children(query.data);
   if (!online) {
     return (
       <EmptyState

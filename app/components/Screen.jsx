@@ -34,6 +34,7 @@ export default function Screen({ title, large, action, wide, scroll = true, onRe
         <ScreenHeader title={title} large={large} action={action} />
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             contentContainerStyle={[contentContainerStyle, styles.content]}
             {...scrollProps}
           >

@@ -5,9 +5,6 @@ export default StyleSheet.create({
   layer: { flex: 1, pointerEvents: "box-none" },
   dock: { justifyContent: "flex-end", alignItems: "center", marginBottom: 0 },
   sheet: {
-    width: "100%",
-    maxWidth: 560,
-    maxHeight: "92%",
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
     borderWidth: 1,
@@ -15,7 +12,6 @@ export default StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.ground,
   },
-  tall: { height: "88%" },
   dialog: { flexGrow: 1, flexShrink: 1 },
   head: {
     flexDirection: "row",

@@ -14,6 +14,7 @@ export default function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={1.8}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         type[variant],
         { color: colors[tone] },

@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
 import { useServices } from "../context/ServicesContext";
 
-/** `value`, once it has rested for `ms`. */
-export function useDebounced(value, ms = 200) {
+/** Returns `value` once it has been unchanged for `delayMs`, and `initialValue` before that. */
+export function useDebounced(value, delayMs = 200, initialValue = value) {
   const { clock } = useServices();
-  const [rested, setRested] = useState(value);
-  useEffect(() => clock.after(ms, () => setRested(value)), [clock, ms, value]);
-  return rested;
+  const [debouncedValue, setDebouncedValue] = useState(initialValue);
+  useEffect(() => clock.after(delayMs, () => setDebouncedValue(value)), [clock, delayMs, value]);
+  return debouncedValue;
 }

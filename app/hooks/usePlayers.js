@@ -6,7 +6,7 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import { useState } from "react";
-import { changePlayer, playerQuery, playersQuery } from "../api/players";
+import { changePlayer, playerKey, playerQuery, playersQuery } from "../api/players";
 import { useServices } from "../context/ServicesContext";
 import { keepPlayer } from "../services/screenCache";
 import { useDebounced } from "./useDebounced";
@@ -59,6 +59,7 @@ export function useChangePlayer(id) {
   const { api } = useServices();
   const client = useQueryClient();
   return useMutation({
+    mutationKey: playerKey(id),
     scope: { id },
     mutationFn: (changes) => changePlayer(api, id, changes),
     onSuccess: (player) => keepPlayer(client, player),

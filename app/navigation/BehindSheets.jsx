@@ -13,8 +13,9 @@ export default function BehindSheets({ children }) {
     if (!covered && overlays.opener()) screen.focus(overlays.opener());
   }, [covered, overlays, screen]);
 
+  // Without collapsable={false}, each aria-hidden change would re-parent the native navigator.
   return (
-    <View aria-hidden={covered} inert={covered} style={styles.fill}>
+    <View collapsable={false} aria-hidden={covered} inert={covered} style={styles.fill}>
       {children}
     </View>
   );

@@ -32,11 +32,13 @@ export function createServices(parts) {
   services.api = createApiClient({
     apiUrl: parts.apiUrl,
     adapter: parts.httpAdapter,
+    clock: parts.clock,
     getToken: currentToken,
     onAnswer(serverTime) {
       services.time.correct(serverTime);
       services.connection.setOnline(true);
     },
+    onTimeout: () => services.connection.probe(),
     onUnreachable: () => services.connection.setOnline(false),
     // A late refusal of an earlier token must not end the session that replaced it.
     onRefusedToken: (token) => token && token === currentToken() && services.session.end(),

@@ -3,6 +3,7 @@ import { createStore } from "zustand";
 import { SECOND } from "../../core/clock.js";
 
 const PROBE_EVERY_MS = 3 * SECOND;
+const PROBE_TIMEOUT_MS = 10 * SECOND;
 
 /** Online means that the API answers. What the system says only prompts another look. */
 export function createConnection(services) {
@@ -16,11 +17,13 @@ export function createConnection(services) {
     onlineManager.setOnline(online);
   }
 
-  // The API client reports the outcome, so the answer itself is of no interest here.
+  // The API client reports responses and network errors. A timeout means offline only here.
   function probe() {
     probing ??= services.api
-      .get("/health")
-      .catch(() => {})
+      .get("/health", { timeout: PROBE_TIMEOUT_MS })
+      .catch((error) => {
+        if (error.code === "slow") setOnline(false);
+      })
       .finally(() => {
         probing = null;
       });
@@ -35,6 +38,7 @@ export function createConnection(services) {
   return {
     store,
     setOnline,
+    probe,
     start() {
       onlineManager.setOnline(store.getState().online);
       const stopListening = network.watch(hear);

@@ -25,6 +25,11 @@ export function createLanguage(services) {
     if (user && store.getState().chosen === chosen) store.setState({ unsaved: false });
   }
 
+  function resetToDeviceLanguage() {
+    store.setState({ chosen: null, unsaved: false });
+    i18n.changeLanguage(chooseLanguage(locale.languageTags));
+  }
+
   return {
     i18n,
     async choose(chosen) {
@@ -49,6 +54,14 @@ export function createLanguage(services) {
         interpolation: { escapeValue: false },
       });
     },
-    start: () => session.store.subscribe(saveToAccount),
+    start() {
+      // Subscribed first, so that one account's unsaved choice is never saved to the next.
+      const unsubscribeReset = session.onAccountExit(resetToDeviceLanguage);
+      const unsubscribeSave = session.store.subscribe(saveToAccount);
+      return () => {
+        unsubscribeReset();
+        unsubscribeSave();
+      };
+    },
   };
 }

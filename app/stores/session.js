@@ -24,22 +24,41 @@ export function createSession(services) {
     if (user && store.getState().token === token) store.setState({ user });
   }
 
+  // Not awaited, so that it works offline. A token that is not revoked expires on the server.
+  function revokeCurrentToken() {
+    if (store.getState().token) services.api.post("/auth/logout").catch(() => {});
+  }
+
+  async function readToken() {
+    try {
+      return await tokens.read();
+    } catch (error) {
+      crashes.report(error);
+      return null;
+    }
+  }
+
   return {
     store,
     end,
     refresh,
+    /** Calls `listener` when the current account signs out or is replaced. Returns unsubscribe. */
+    onAccountExit: (listener) =>
+      store.subscribe((state, previous) => {
+        if (previous.user && previous.user.id !== state.user?.id) listener();
+      }),
     async begin({ token, user }) {
+      if (user.id !== store.getState().user?.id) revokeCurrentToken();
       await tokens.write(token);
       store.setState({ token, user });
       crashes.identify(user.id);
     },
     signOut() {
-      // Signing out must work offline too; an unreported session expires on the server.
-      services.api.post("/auth/logout").catch(() => {});
+      revokeCurrentToken();
       return end();
     },
     async restore() {
-      const [token] = await Promise.all([tokens.read(), store.persist.rehydrate()]);
+      const [token] = await Promise.all([readToken(), store.persist.rehydrate()]);
       const { user } = store.getState();
       // The keychain outlives a reinstall, and the stored account does not.
       if (!token || !user) return end();

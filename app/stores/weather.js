@@ -14,7 +14,7 @@ export function reportKey(place) {
 
 /** Keeps a report, `{ askedAt, sample }`, for each place that something on screen is watching. */
 export function createWeather(services) {
-  const { api, clock, time, connection } = services;
+  const { api, clock, time, connection, session } = services;
   const whereabouts = createWhereabouts(services);
   const store = createStoredState({
     name: "weather",
@@ -76,7 +76,12 @@ export function createWeather(services) {
         whereabouts.expire();
         refreshWatched();
       });
+      const unsubscribeReset = session.onAccountExit(() => {
+        whereabouts.clearLocation();
+        store.setState({ reports: {} });
+      });
       return () => {
+        unsubscribeReset();
         stopTicking();
         stopForeground();
       };

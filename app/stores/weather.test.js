@@ -12,7 +12,8 @@ let clock, api, location, online, stop;
 async function launch() {
   stop?.();
   const connection = { store: { getState: () => ({ online }) } };
-  const weather = createWeather({ api, clock, time: clock, location, connection });
+  const session = { onAccountExit: () => () => {} };
+  const weather = createWeather({ api, clock, time: clock, location, connection, session });
   await weather.restore();
   stop = weather.start();
   return weather;

@@ -43,6 +43,10 @@ export function createWhereabouts({ location, time }) {
     expire() {
       locatedAt = null;
     },
+    clearLocation() {
+      locatedAt = null;
+      store.setState({ source: "device", city: null, position: null });
+    },
     followDevice() {
       store.setState({ source: "device" });
       return locate(location.ask);

@@ -12,13 +12,14 @@ const built = new Map();
 
 const twoDigits = (number) => String(number).padStart(2, "0");
 
-function localeTag(language, region) {
-  if (!region) return language;
-  return `${language === "pt-BR" ? "pt" : language}-${region}`;
+function resolveLocale(language, region) {
+  const requested = region ? `${language === "pt-BR" ? "pt" : language}-${region}` : language;
+  // On Android, Hermes's default matcher maps a tag such as "ko-US" to the system's locale.
+  return new Intl.DateTimeFormat(requested, { localeMatcher: "lookup" }).resolvedOptions().locale;
 }
 
 function build(language, { region, fahrenheit }, t) {
-  const tag = localeTag(language, region);
+  const tag = resolveLocale(language, region);
   const dateLocale = dateLocaleFor(language, region);
 
   // Making an Intl formatter costs far more than using one.
@@ -43,9 +44,6 @@ function build(language, { region, fahrenheit }, t) {
     date: (date, timeZone) =>
       dated(date, { day: "numeric", month: "long", year: "numeric", timeZone }),
     dayAndMonth: (date, month = "long") => dated(date, { day: "numeric", month }),
-    /** A "YYYY-MM" period. */
-    month: (period, options = { month: "long", year: "numeric" }) =>
-      dated(`${period}-01T00:00:00Z`, { ...options, timeZone: "UTC" }),
     /** 0 is Sunday. */
     weekday: (day, weekday = "short") => dated(A_SUNDAY + day * DAY, { weekday, timeZone: "UTC" }),
     weekdayOrder: [0, 1, 2, 3, 4, 5, 6].map((day) => (day + dateLocale.options.weekStartsOn) % 7),

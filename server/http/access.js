@@ -7,7 +7,6 @@ import { ApiError } from "../errors/index.js";
 export const ACCESS_RULES = {
   public: { describe: "Anyone" },
   account: { describe: "Any account", admits: () => true },
-  view: { describe: "An account with `view`", admits: ({ access }) => access.view },
   screens: { describe: "An account with `screens`", admits: ({ access }) => access.screens },
   artist: { describe: "An account with `artist`", admits: ({ access }) => access.artist },
   playlists: { describe: "An account with `view` or `screens`", admits: keepsPlaylists },

@@ -114,3 +114,20 @@ test("a playlist plays its works in turn and says which it skipped", async () =>
   await phone.page.locator(`video[src*="${works[2].mediaKey}"]`).waitFor();
   await playsPast(phone.page, 0.2);
 });
+
+test("a playlist resumes at the same work after a lost connection", async () => {
+  const works = [
+    await server.make.artwork({ ...clip("red"), title: "First" }),
+    await server.make.artwork({ ...clip("green"), title: "Second" }),
+  ];
+  const playlist = await server.make.playlist(account, { name: "Pair", works });
+  const phone = await phoneOf(account, { path: `/play?playlistId=${playlist.id}` });
+  await phone.tap("Pause");
+  await phone.tap("Next");
+  await phone.see("Second");
+
+  await phone.airplaneMode(true);
+  await phone.text("Second").waitFor({ state: "detached" });
+  await phone.airplaneMode(false);
+  await phone.see("Second");
+});

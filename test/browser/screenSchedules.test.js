@@ -137,6 +137,7 @@ test("Screen Detail says why it plays what it does, and resumes the schedule", a
   await phone.see("Chosen by you");
   await phone.tap("Resume schedule");
   await hall.stateWhere(({ hold }) => hold === null);
+  hall.send({ type: "status", status: "playing", nowPlaying: ember.id });
   await phone.see("Playing · 1 of 1 in Mornings");
 });
 

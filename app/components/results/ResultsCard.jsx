@@ -40,13 +40,13 @@ export default function ResultsCard({ months, withPlaces }) {
         </Text>
         <IconButton
           icon="chevron-back"
-          label={t("common.previous")}
+          label={t("artist.previousMonth")}
           disabled={result === year[0]}
           onPress={() => choose(previous?.month)}
         />
         <IconButton
           icon="chevron-forward"
-          label={t("common.next")}
+          label={t("artist.nextMonth")}
           disabled={!next}
           onPress={() => choose(next?.month)}
         />

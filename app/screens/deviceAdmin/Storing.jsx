@@ -1,25 +1,29 @@
+import { useIsMutating } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { MAX_STORED_PLAYLISTS } from "../../../core/players.js";
+import { playerKey } from "../../api/players";
 import Button from "../../components/Button";
 import ProgressBar from "../../components/ProgressBar";
 import Text from "../../components/Text";
 import { useOnline } from "../../hooks/useOnline";
-import { useChangePlayer } from "../../hooks/usePlayers";
 import { showToast } from "../../utils/showToast";
+import { usePlayerSetting } from "../screens/usePlayerSetting";
 import styles from "./Storing.styles";
 
 /** The offer to store a playlist on the player, and once it has been asked for, the progress. */
 export default function Storing({ playlist, player }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const change = useChangePlayer(player.id);
-  const { state, storage, storePlaylistIds } = player;
+  const [storePlaylistIds, setStorePlaylistIds] = usePlayerSetting(player, "storePlaylistIds");
+  // Each request replaces the whole list, so the next one must wait for this one's response.
+  const isSaving = useIsMutating({ mutationKey: playerKey(player.id) }) > 0;
+  const { state, storage } = player;
 
   function store() {
     if (storePlaylistIds.length >= MAX_STORED_PLAYLISTS) {
       showToast(t("deviceAdmin.exhibition.storeLimit"), { failed: true });
     } else {
-      change.mutate({ storePlaylistIds: [...storePlaylistIds, playlist.id] });
+      setStorePlaylistIds([...storePlaylistIds, playlist.id]);
     }
   }
 
@@ -32,7 +36,7 @@ export default function Storing({ playlist, player }) {
         variant="accent"
         icon="arrow-down-circle-outline"
         label={t("deviceAdmin.exhibition.store")}
-        disabled={!online}
+        disabled={!online || isSaving}
         style={styles.offer}
         onPress={store}
       />

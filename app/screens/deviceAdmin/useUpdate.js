@@ -30,6 +30,8 @@ export function useUpdate(admin, pass) {
         return sendCommand(services, admin.playerId, command, { headers });
       }),
     onSuccess: (_command, asked) => setAccepted(asked),
+    // The release may have been withdrawn or installed since the record was read.
+    onError: () => record.refresh().catch(() => {}),
   });
 
   function check() {

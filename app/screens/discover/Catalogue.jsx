@@ -3,12 +3,14 @@ import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
+import { pieceById } from "../../../core/pieces/catalogue.js";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import Notice from "../../components/Notice";
 import QueryView from "../../components/QueryView";
 import { useCatalogue } from "../../hooks/useArtworks";
 import { useScrollProps } from "../../hooks/useScrollProps";
+import { useWorkAccess } from "../../hooks/useWorkAccess";
 import { sizes, space } from "../../theme";
 import { errorMessage } from "../../utils/errorMessage";
 import styles from "./Catalogue.styles";
@@ -36,6 +38,7 @@ export default function Catalogue({ type, search, onShowEverything }) {
   const { width } = useWindowDimensions();
   const catalogue = useCatalogue({ type, q: search });
   const pieces = useCatalogue({ type: "realtime" });
+  const { onPhone } = useWorkAccess();
   const scrollProps = useScrollProps({
     gutter: space.gutter - CARD_INSET,
     onRefresh: () => Promise.all([catalogue.refetch(), pieces.refetch()]),
@@ -49,7 +52,8 @@ export default function Catalogue({ type, search, onShowEverything }) {
   }, [type, search]);
 
   const featuring = !search && type !== "video";
-  const featured = featuring ? pieces.data?.[0] : undefined;
+  const canAnimate = (piece) => onPhone(piece) && Boolean(pieceById(piece.mediaKey));
+  const featured = featuring ? (pieces.data?.find(canAnimate) ?? pieces.data?.[0]) : undefined;
   // The grid waits for the piece above it, so that nothing jumps under a finger.
   const settled = catalogue.data && !(featuring && pieces.isLoading);
   const works = settled ? catalogue.data.filter(({ id }) => id !== featured?.id) : [];

@@ -20,11 +20,21 @@ import styles from "./GroupDetail.styles";
 import GroupMenu from "./GroupMenu";
 import GroupRemote from "./GroupRemote";
 import { onlineLine } from "./groupStatus";
+import { useGroupCommands } from "./useGroupCommands";
+
+/** Prefers an online member that received the last command. */
+function selectMirroredMember(members, outcome) {
+  const missedIds = new Set(outcome?.missed.map(({ playerId }) => playerId));
+  const onlineMembers = members.filter(isOnline);
+  return onlineMembers.find(({ id }) => !missedIds.has(id)) ?? onlineMembers[0] ?? members[0];
+}
 
 function Overview({ group, members, onChangeMembers }) {
   const { t } = useTranslation();
-  const known = [...group.previews, ...members];
-  const mirrored = usePlayer((known.find(isOnline) ?? known[0])?.id);
+  const commands = useGroupCommands();
+  const mirrored = usePlayer(
+    selectMirroredMember([...group.previews, ...members], commands.outcome)?.id,
+  );
   const changeMembers = { label: t("groups.changeMembers"), onPress: onChangeMembers };
   const schedules = (
     <SchedulesRow targetType="group" targetId={group.id} count={group.scheduleCount} />
@@ -41,7 +51,7 @@ function Overview({ group, members, onChangeMembers }) {
   return (
     <View style={styles.header}>
       <QueryView query={mirrored} skeleton={<Skeleton picture rows={2} />}>
-        {(member) => <GroupRemote group={group} member={member} />}
+        {(member) => <GroupRemote group={group} member={member} commands={commands} />}
       </QueryView>
       {schedules}
       <Section

@@ -4,13 +4,11 @@ import { offerRetry } from "../../utils/offerRetry";
 import RemotePanel from "../screens/RemotePanel";
 import { useExpectedState } from "../screens/useExpectedState";
 import GroupOutcome from "./GroupOutcome";
-import { useGroupCommands } from "./useGroupCommands";
 
 /** The controls for all of a group's screens, around the mirror of one of them. */
-export default function GroupRemote({ group, member }) {
+export default function GroupRemote({ group, member, commands }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const commands = useGroupCommands();
   const { expect, ...shown } = useExpectedState(member);
 
   function send(order) {

@@ -79,10 +79,10 @@ export default function PlayerControls({
               />
             ) : null}
           </View>
-          {!stopped && (
+          {(!stopped || Boolean(onStep)) && (
             <View style={styles.group}>
               <WorkCaption artwork={artwork} place={place} preview={preview} />
-              {children}
+              {!stopped && children}
               <Transport paused={view.paused} canSkip={Boolean(onStep)} onCommand={obey} />
             </View>
           )}

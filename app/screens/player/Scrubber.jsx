@@ -8,16 +8,22 @@ import { useFormat } from "../../hooks/useFormat";
 import { colors } from "../../theme";
 import styles from "./Scrubber.styles";
 
+const MIN_SEEK_MS = 500;
+
 export default function Scrubber({ positionMs, durationMs, onDrag, onSeek }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [draggedMs, setDraggedMs] = useState(null);
   const shownMs = Math.round(draggedMs ?? positionMs);
 
-  function drag(ms) {
-    if (draggedMs === null) return;
-    setDraggedMs(ms);
-    onDrag();
+  function handleValueChange(ms) {
+    if (draggedMs !== null) {
+      setDraggedMs(ms);
+      onDrag();
+    } else if (Math.abs(ms - shownMs) >= MIN_SEEK_MS) {
+      // A screen reader changes the value without starting or completing a slide.
+      onSeek(ms);
+    }
   }
 
   function release(ms) {
@@ -33,6 +39,7 @@ export default function Scrubber({ positionMs, durationMs, onDrag, onSeek }) {
       <Slider
         tapToSeek
         accessibilityLabel={t("artwork.position")}
+        accessibilityValue={{ text: format.duration(shownMs / SECOND) }}
         aria-valuenow={shownMs}
         aria-valuemin={0}
         aria-valuemax={durationMs}
@@ -43,7 +50,7 @@ export default function Scrubber({ positionMs, durationMs, onDrag, onSeek }) {
         maximumTrackTintColor={colors.muted}
         thumbTintColor={colors.accent}
         onSlidingStart={setDraggedMs}
-        onValueChange={drag}
+        onValueChange={handleValueChange}
         onSlidingComplete={release}
         style={styles.slider}
       />

@@ -33,6 +33,7 @@ export default function Turn({ artwork, place, view, controls, onView, onStep })
       onPosition={setPositionMs}
       onAdvance={advance}
       onEnd={() => onStep?.(1)}
+      onInterrupt={() => onView({ paused: true })}
       {...view}
     >
       {({ stopped, preview }) => (

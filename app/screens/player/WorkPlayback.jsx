@@ -28,6 +28,7 @@ export default function WorkPlayback({
   onPosition,
   onAdvance,
   onEnd,
+  onInterrupt,
   children,
 }) {
   const source = useWorkSource(artwork);
@@ -92,6 +93,7 @@ export default function WorkPlayback({
               onPosition={onPosition}
               onAdvance={advance}
               onEnd={source.preview ? () => setPreviewEnded(true) : onEnd}
+              onInterrupt={onInterrupt}
             />
           </>
         )}

@@ -51,7 +51,9 @@ export default function TimeField({ label, value, onChange, isEnd, submitted }) 
         />
         <Slider
           tapToSeek
-          aria-label={label}
+          // The native slider does not translate aria-* props.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: written }}
           aria-valuenow={minutes}
           aria-valuetext={written}
           minimumValue={isEnd ? STEP_MINUTES : 0}

@@ -38,18 +38,24 @@ export function scheduleWords(t, format) {
     return runsOf(weekdays, format.weekdayOrder)
       .map((run) => run.map((day) => format.weekday(day)))
       .flatMap((names) => (names.length > 2 ? `${names[0]}–${names[names.length - 1]}` : names))
-      .join(", ");
+      .join(t("common.listSeparator"));
   }
 
   const hours = ({ start, end }) => `${time(start)}–${time(end)}`;
-  const zone = (tz) =>
-    zoneCity(tz) === "UTC" ? "UTC" : t("schedules.zoneTime", { city: zoneCity(tz) });
+
+  // Hermes has no localized zone cities, so the common ones are translated and the rest stay English.
+  function formatZone(tz) {
+    const englishName = zoneCity(tz);
+    if (englishName === "UTC") return englishName;
+    const city = t(`schedules.cities.${englishName.replaceAll(" ", "")}`, englishName);
+    return t("schedules.zoneTime", { city });
+  }
 
   return {
     time,
     days,
     hours,
-    zone,
+    zone: formatZone,
     /** The label of an hour on a grid. */
     hour: (hour) =>
       has24Hours
@@ -57,7 +63,7 @@ export function scheduleWords(t, format) {
         : format.dated(hour * HOUR, { hour: "numeric", timeZone: "UTC" }),
     /** "Mon–Fri · 08:00–12:00", with the entry's zone unless it is `usualZone`. */
     when: (entry, usualZone) =>
-      dotted(days(entry.weekdays), hours(entry), entry.tz !== usualZone && zone(entry.tz)),
+      dotted(days(entry.weekdays), hours(entry), entry.tz !== usualZone && formatZone(entry.tz)),
     /** An instant on the clocks of `tz`, with its weekday unless it is today. */
     moment(at, tz, now) {
       if (wallClockAt(tz, at).day === wallClockAt(tz, now).day) return format.time(at, tz);

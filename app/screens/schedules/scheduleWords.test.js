@@ -4,7 +4,7 @@ import { readTime } from "../../../core/scheduleInput.js";
 import { formatsFor } from "../../utils/formats";
 import { scheduleWords } from "./scheduleWords";
 
-const t = (key) => key;
+const t = (key) => (key === "common.listSeparator" ? ", " : key);
 const wordsIn = (language, region) => scheduleWords(t, formatsFor(language, { region }, t));
 
 const SUNDAYS = {

@@ -4,11 +4,12 @@ import { FITS, ROTATIONS } from "../../../core/commands.js";
 import ChipGroup from "../../components/ChipGroup";
 import { order } from "./orders";
 import { can } from "./playerStatus";
+import styles from "./ScreenDetail.styles";
 
 export default function FitAndRotation({ player, remote }) {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.fitAndRotation}>
       <ChipGroup
         showLabel
         label={t("common.fit")}

@@ -9,8 +9,8 @@ const ALLOWED_DRIFT_MS = 2000;
 /** The wall's video, silent and kept in step with it. */
 export default function MirrorVideo({ programme, fit }) {
   const { artwork, mediaMs, paused } = programme;
-  const { api } = useServices();
-  const { data: link, isStale, refetch } = useQuery(mediaLinkQuery(api, artwork.id));
+  const { api, time } = useServices();
+  const { data: link, refetch } = useQuery(mediaLinkQuery(api, artwork.id));
   const video = useRef(null);
   const catchUp = () => video.current.seek(mediaMs);
 
@@ -35,7 +35,7 @@ export default function MirrorVideo({ programme, fit }) {
       paused={paused}
       onReady={catchUp}
       onPosition={keepInStep}
-      onFail={() => isStale && refetch()}
+      onFail={() => Date.parse(link.expiresAt) <= time.now() && refetch()}
     />
   );
 }

@@ -5,6 +5,7 @@ import ProgressBar from "../../components/ProgressBar";
 import Text from "../../components/Text";
 import Transport from "../../components/Transport";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useDebounced } from "../../hooks/useDebounced";
 import { useFormat } from "../../hooks/useFormat";
 import { useInSight } from "../../hooks/useInSight";
 import { useNow } from "../../hooks/useNow";
@@ -15,6 +16,8 @@ import StatusLine from "./StatusLine";
 import WallMirror from "./WallMirror";
 
 const PROGRESS_STEP_MS = 250;
+// Longer than a wall needs to load a work and report it.
+const REPORT_DELAY_MS = 5000;
 
 // The timeline knows of a pause before the wall has reported it.
 function shownStatus(player, programme) {
@@ -32,13 +35,17 @@ export default function NowShowing({ player, remote, named }) {
   // What an offline wall shows is unknown, so its mirror stays where it was last seen.
   const programme = programmeAt(state, isOnline(player) ? now : Date.parse(player.lastSeen));
   const { artwork, playlistId, index, count } = programme;
-  const status = t(`screens.status.${shownStatus(player, programme)}`);
+  const expectedStatus = shownStatus(player, programme);
+  const isReportedPlaying = player.status === "playing" && player.nowPlaying === artwork?.id;
+  const isUnconfirmed = expectedStatus === "playing" && !isReportedPlaying;
+  const isNotPlaying = useDebounced(isUnconfirmed, REPORT_DELAY_MS, false) && isUnconfirmed;
+  const status = t(`screens.status.${isNotPlaying ? "online" : expectedStatus}`);
   useAnnouncement(status);
 
   function line() {
     if (!isOnline(player)) return statusLine(player, { t, format, now }).text;
     if (remote.sendingContent) return t("screens.sending");
-    if (!playlistId) return status;
+    if (!playlistId || isNotPlaying) return status;
     const playlist = state.playlists[playlistId].name;
     return dotted(status, t("screens.position", { position: index + 1, total: count, playlist }));
   }
@@ -52,8 +59,6 @@ export default function NowShowing({ player, remote, named }) {
           variant={artwork ? "workTitle" : "heading"}
           centered
           numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
           style={artwork && styles.workTitle}
         >
           {artwork?.title ?? t("screens.nothingShowing")}

@@ -13,13 +13,12 @@ import styles from "./ScreenDetail.styles";
 import { useMinute } from "./useMinute";
 import { usePlayerSetting } from "./usePlayerSetting";
 
-function readinessOf({ state, storage }) {
-  const held = new Set(storage?.artworkIds);
-  const wanted = Object.keys(state.artworks);
-  const stored = wanted.filter((id) => held.has(id)).length;
-  const { receivedBytes = 0, totalBytes } = storage?.downloading ?? {};
-  const share = (stored + receivedBytes / (totalBytes || 1)) / wanted.length;
-  return { stored, count: wanted.length, share };
+function getStorageProgress({ state, storage }) {
+  const storedIds = new Set(storage?.artworkIds);
+  const requiredIds = Object.keys(state.artworks);
+  const stored = requiredIds.filter((id) => storedIds.has(id)).length;
+  const share = (stored + (storage?.current?.share ?? 0)) / requiredIds.length;
+  return { stored, count: requiredIds.length, share };
 }
 
 function StoredPlaylistsSheet({ player, ...sheet }) {
@@ -61,7 +60,7 @@ export default function OfflineReadiness({ player }) {
   const online = useOnline();
   const now = useMinute();
   const [choosing, setChoosing] = useState(false);
-  const { stored, count, share } = readinessOf(player);
+  const { stored, count, share } = getStorageProgress(player);
   const title =
     count > 0 ? t("screens.storage.stored", { stored, count }) : t("screens.storage.none");
 

@@ -1,7 +1,7 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { parsePairingCode } from "../../../core/pairingCode.js";
 import Button from "../../components/Button";
 import Icon from "../../components/Icon";
@@ -19,6 +19,7 @@ export default function Scanner({ disabled, onCode }) {
   const { screen } = useServices();
   const inSight = useInSight();
   const [permission, askPermission, checkPermission] = useCameraPermissions();
+  const [hasRequested, setHasRequested] = useState(false);
   const [broken, setBroken] = useState(false);
   const [sawOtherCode, setSawOtherCode] = useState(false);
   const seen = useRef(new Set());
@@ -35,7 +36,15 @@ export default function Scanner({ disabled, onCode }) {
     if (code) onCode(code);
   }
 
-  if (!permission || permission.status === "denied" || broken) return null;
+  async function requestPermission() {
+    await askPermission();
+    setHasRequested(true);
+  }
+
+  if (!permission || broken) return null;
+  // Android also reports an expired "Only this time" grant as denied, with canAskAgain set.
+  const canRequestAgain = Platform.OS === "android" && permission.canAskAgain && !hasRequested;
+  if (permission.status === "denied" && !canRequestAgain) return null;
 
   if (!permission.granted || disabled || !inSight) {
     return (
@@ -48,7 +57,7 @@ export default function Scanner({ disabled, onCode }) {
           icon="camera-outline"
           label={t("screens.pair.scan")}
           disabled={disabled}
-          onPress={askPermission}
+          onPress={requestPermission}
         />
       </View>
     );

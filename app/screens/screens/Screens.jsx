@@ -9,6 +9,7 @@ import SearchField from "../../components/SearchField";
 import Skeleton from "../../components/Skeleton";
 import { useGroups } from "../../hooks/useGroups";
 import { usePlayerSearch } from "../../hooks/usePlayers";
+import { usePlaylists } from "../../hooks/usePlaylists";
 import { useSchedules } from "../../hooks/useSchedules";
 import { useScrollProps } from "../../hooks/useScrollProps";
 import { refreshScreens } from "../../services/screenCache";
@@ -25,6 +26,10 @@ export default function Screens({ navigation }) {
   const search = usePlayerSearch();
   const groups = useGroups();
   const { data: groupEntries = [] } = useSchedules({ targetType: "group" });
+  const { data: playlists = [] } = usePlaylists();
+  const playableEntries = groupEntries.filter((entry) =>
+    playlists.some((playlist) => playlist.id === entry.playlistId && playlist.playableCount > 0),
+  );
   const scrollProps = useScrollProps({ onRefresh: () => refreshScreens(client) });
   const pair = () => navigation.navigate("Pair");
 
@@ -40,7 +45,7 @@ export default function Screens({ navigation }) {
   const renderGroup = (group) => (
     <GroupCard
       group={group}
-      entries={groupEntries.filter(({ targetId }) => targetId === group.id)}
+      entries={playableEntries.filter(({ targetId }) => targetId === group.id)}
       onPress={() => navigation.navigate("GroupDetail", { id: group.id })}
     />
   );

@@ -43,6 +43,7 @@ const hall = {
   osVersion: "1.0",
   capabilities: ["groups", "schedules", "offline", "rotation"],
   status: "playing",
+  nowPlaying: silk.id,
   nowPlayingArtwork: silk,
   sound: false,
   label: true,
@@ -107,6 +108,16 @@ test("Screens leads to a group, its week, a day and the editor", async () => {
   fireEvent(screen.UNSAFE_getAllByProps({ tapToSeek: true })[0], "valueChange", 11 * 60);
   await see("Overlaps Mornings (Wed · 09:00–12:00)");
   expect(services.crashes.report).not.toHaveBeenCalled();
+});
+
+test("Screen Detail stops saying Playing when the wall reports no playback", async () => {
+  const idleHall = { ...hall, status: "online", nowPlaying: null };
+  const { clock } = await openVenue("screens/hall", {
+    prepare: (backend) => backend.on("GET /players/hall", () => idleHall),
+  });
+  await see("Playing · 1 of 1 in Mornings");
+  await act(() => clock.advance(5 * SECOND));
+  await see("Online");
 });
 
 test("the camera's sightings of one code make one request, and other QR codes none", async () => {

@@ -16,17 +16,17 @@ import { useNow } from "../../hooks/useNow";
 import styles from "./CitySheet.styles";
 
 function Matches({ search, selectedId, onSelect }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { api } = useServices();
   const format = useFormat();
   const now = useNow();
-  const query = useQuery(citiesQuery(api, search));
+  const query = useQuery(citiesQuery(api, search, i18n.language));
 
   const row = (city) => (
     <ChoiceRow
       key={city.id}
       title={city.name}
-      subtitle={`${city.country} · ${format.time(now, city.tz)}`}
+      subtitle={`${city.countryName} · ${format.time(now, city.tz)}`}
       selected={city.id === selectedId}
       onPress={() => onSelect(city)}
     />
