@@ -133,7 +133,10 @@ test("another account's screen is refused, and five refusals lock entry", async 
 });
 
 test("acceptance 11: offline block", async () => {
-  const phone = await phoneOf(await server.make.account(), { path: "/screens" });
+  const phone = await phoneOf(await server.make.account(), {
+    path: "/screens",
+    permissions: ["camera"],
+  });
   await phone.see("Put art on your wall");
   await phone.airplaneMode(true);
   await phone.tap("Add screen");

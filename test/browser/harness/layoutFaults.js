@@ -6,6 +6,16 @@ export function layoutFaults(areas) {
     element.checkVisibility({ visibilityProperty: true }) && !element.closest("[inert], svg");
   const cutsOff = (element) => ["hidden", "clip"].includes(getComputedStyle(element).overflowX);
 
+  // A pager, such as the week strip, scrolls horizontally by design.
+  const pagers = [...document.querySelectorAll("div")].filter((element) =>
+    getComputedStyle(element).scrollSnapType.startsWith("x"),
+  );
+
+  function isOnHiddenPage(element) {
+    const { left, right } = element.getBoundingClientRect();
+    return pagers.some((pager) => pager.contains(element)) && (right <= 0 || left >= innerWidth);
+  }
+
   function boxesOf(node, start = 0, end = node.length) {
     const range = new Range();
     range.setStart(node, start);
@@ -40,6 +50,7 @@ export function layoutFaults(areas) {
     if (!/[\p{L}\p{N}]/u.test(node.data) || !isShown(node.parentElement)) continue;
     if (rawKey.test(node.data)) faults.push(`raw key: ${node.data}`);
     if (node.parentElement.closest("[aria-hidden=true], [role=slider]")) continue;
+    if (isOnHiddenPage(node.parentElement)) continue;
     if (isClipped(node)) faults.push(`clipped: ${node.data}`);
     else if (brokenWord(node)) faults.push(`broken word: ${node.data}`);
   }
@@ -50,7 +61,8 @@ export function layoutFaults(areas) {
     const scrolls =
       element === document.documentElement ||
       /auto|scroll/.test(getComputedStyle(element).overflowX);
-    if (scrolls) faults.push(`scrolls sideways: ${element.innerText.slice(0, 40)}`);
+    if (scrolls && !pagers.includes(element))
+      faults.push(`scrolls sideways: ${element.innerText.slice(0, 40)}`);
   }
   return faults;
 }

@@ -1,6 +1,6 @@
 import { appUrl } from "./appBundle.js";
 
-const PATIENCE_MS = 30_000;
+const TIMEOUT_MS = 30_000;
 
 /**
  * The app in a phone-sized page with storage of its own, talking to `apiUrl`.
@@ -15,9 +15,7 @@ export async function openPhone(browser, { apiUrl, session, path = "/", prepare,
     timezoneId: "UTC",
     ...options,
   });
-  context.setDefaultTimeout(PATIENCE_MS);
-  // A page opened in airplane mode did not come from loopback, so it needs leave to call there.
-  await context.grantPermissions(["local-network-access"]);
+  context.setDefaultTimeout(TIMEOUT_MS);
   await context.addInitScript(handOver, {
     origin,
     apiUrl,
@@ -52,7 +50,11 @@ export async function openPhone(browser, { apiUrl, session, path = "/", prepare,
     async airplaneMode(on) {
       // An installed app carries its own code, so that alone stays within reach.
       await context.unroute(`${origin}/**`, fromInstalledApp);
-      if (on) await context.route(`${origin}/**`, fromInstalledApp);
+      if (on) {
+        await context.route(`${origin}/**`, fromInstalledApp);
+        // A page served by a route needs this to call loopback. It also denies all other permissions.
+        await context.grantPermissions(["local-network-access"]);
+      }
       await context.setOffline(on);
     },
   };
