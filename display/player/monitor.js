@@ -15,7 +15,7 @@ export function createMonitor({ stage, clock, onPlayed }) {
   let last = { artwork: null };
   let frameAt = -Infinity;
   let healthyAt = clock.elapsed();
-  let reloadedAt = -Infinity;
+  let reloadedAt = clock.elapsed();
 
   function follow(sample) {
     const sameWork = sample.artwork && sample.artwork.id === last.artwork?.id;

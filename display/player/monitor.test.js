@@ -89,3 +89,12 @@ test("a work that cannot be had is an error that restarting the browser would no
     showing: true,
   });
 });
+
+test("the first work gets 10 s to load before it is reloaded", () => {
+  const { run, tally } = setUp(null);
+  const options = { runs: false, cue: { artwork: film } };
+  run(9, options);
+  assert.equal(tally.reloads, 0);
+  run(1, options);
+  assert.equal(tally.reloads, 1);
+});
