@@ -1,4 +1,4 @@
-import { useScrollToTop } from "@react-navigation/native";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,6 +35,7 @@ function CatalogueSkeleton() {
 
 export default function Catalogue({ type, search, onShowEverything }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const catalogue = useCatalogue({ type, q: search });
   const pieces = useCatalogue({ type: "realtime" });
@@ -57,6 +58,12 @@ export default function Catalogue({ type, search, onShowEverything }) {
   // The grid waits for the piece above it, so that nothing jumps under a finger.
   const settled = catalogue.data && !(featuring && pieces.isLoading);
   const works = settled ? catalogue.data.filter(({ id }) => id !== featured?.id) : [];
+
+  function loadNextPage() {
+    // A list under another screen can measure zero height, and would then fetch every page.
+    if (!catalogue.hasNextPage || !navigation.isFocused()) return;
+    catalogue.fetchNextPage({ cancelRefetch: !catalogue.isFetchingNextPage });
+  }
 
   function whenEmpty() {
     if (!settled) return <CatalogueSkeleton />;
@@ -113,10 +120,7 @@ export default function Catalogue({ type, search, onShowEverything }) {
         ) : null
       }
       onScroll={({ nativeEvent }) => setPastFeature(nativeEvent.contentOffset.y > featureHeight)}
-      onEndReached={() =>
-        catalogue.hasNextPage &&
-        catalogue.fetchNextPage({ cancelRefetch: !catalogue.isFetchingNextPage })
-      }
+      onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       {...scrollProps}
