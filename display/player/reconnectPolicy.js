@@ -9,7 +9,7 @@ const between = (least, most) => least + Math.random() * (most - least);
 export function reconnectOptions() {
   return {
     minReconnectionDelay: between(150, 400),
-    reconnectionDelayGrowFactor: 1.25,
+    reconnectionDelayGrowFactor: 1.15,
     // With the timeout and a browser's own delay, a screen is back within 30 s of its network.
     maxReconnectionDelay: between(7 * SECOND, 13 * SECOND),
     connectionTimeout: 10 * SECOND,

@@ -1,5 +1,4 @@
 import { Eta } from "eta";
-import QRCode from "qrcode";
 import { inviteTokenInput } from "../../core/accounts.js";
 import { chooseLanguage } from "../../core/languages.js";
 import { translator } from "../i18n.js";
@@ -14,6 +13,8 @@ export function addInvitePage({ app, db, clock }) {
     const link = token && (await findPasswordLink(db, token, clock.now()));
     const locale = link?.locale ?? chooseLanguage(request.acceptsLanguages());
     const appUrl = link && `oriel://invite?token=${token}`;
+    // Imported on first use, to keep it out of the server's startup time.
+    const QRCode = await import("qrcode");
     const qrCode = link && (await QRCode.toString(appUrl, { type: "svg", margin: 3 }));
 
     response.status(link ? 200 : 410).set("Cache-Control", "no-store");

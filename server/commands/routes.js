@@ -13,9 +13,7 @@ export function addCommandRoutes(server, dispatch) {
   const { db, clock, route } = server;
   const access = "screens";
 
-  async function checkContent(account, { artworkId, playlistId }) {
-    if (playlistId) found(await ownsPlaylists(db, account.id, [playlistId]));
-    if (!artworkId) return;
+  async function checkArtworkAccess(account, artworkId) {
     const work = found(await findWork(db, artworkId));
     found(isVisibleTo(account, work));
     const licensed = isLicensed(account, work);
@@ -23,7 +21,7 @@ export function addCommandRoutes(server, dispatch) {
   }
 
   async function give(account, { kind, payload }, target) {
-    await checkContent(account, payload ?? {});
+    if (payload?.artworkId) await checkArtworkAccess(account, payload.artworkId);
     return dispatch({ ownerId: account.id, kind, payload: payload ?? {}, ...target });
   }
 
@@ -79,7 +77,11 @@ export function addCommandRoutes(server, dispatch) {
       found(await ownsGroup(db, account.id, groupId));
       const { playerIds } = body;
       const target = { audience: playerIds ? "retry" : "group", groupId, playerIds };
-      const { order } = await give(account, body, target);
+      const { order, commands } = await give(account, body, target);
+      const { playlistId } = order.payload;
+      // No commands means either an empty group (200) or another account's playlist (404).
+      if (commands.length === 0 && playlistId)
+        found(await ownsPlaylists(db, account.id, [playlistId]));
       return describeBatch(order.batchId);
     },
   );

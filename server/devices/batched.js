@@ -1,4 +1,4 @@
-import { setTimeout as rest } from "node:timers/promises";
+import { setTimeout as sleep } from "node:timers/promises";
 
 const BATCH_SIZE = 500;
 
@@ -6,9 +6,12 @@ const BATCH_SIZE = 500;
  * Turns `work(items) -> results` into a function of one item. A lone call runs at once, and calls
  * made while it runs or rests share the next run, so a thousand screens cost a few queries.
  */
-export function batched({ inBackground }, work, { restMs = 0, size = BATCH_SIZE } = {}) {
+export function batched({ inBackground, onStop }, work, { restMs = 0, size = BATCH_SIZE } = {}) {
   const waiting = [];
   let draining = false;
+  // Shutdown waits for pending batches, so it cancels the delay between them.
+  const shutdown = restMs > 0 ? new AbortController() : null;
+  if (shutdown) onStop(() => shutdown.abort());
 
   async function drain() {
     while (waiting.length > 0) {
@@ -19,7 +22,9 @@ export function batched({ inBackground }, work, { restMs = 0, size = BATCH_SIZE 
       } catch (error) {
         for (const call of calls) call.reject(error);
       }
-      if (restMs > 0 && waiting.length < size) await rest(restMs);
+      if (restMs > 0 && waiting.length < size) {
+        await sleep(restMs, undefined, { signal: shutdown.signal }).catch(() => {});
+      }
     }
     draining = false;
   }

@@ -68,7 +68,8 @@ export function addDeviceSocket(server, { presence, states }) {
 
     ack(connection, ack) {
       if (ack.id === connection.awaited?.id) {
-        connection.messageCount -= 1;
+        // The ack, and the status report that the command causes, are exempt from the rate limit.
+        connection.messageCount -= 2;
         connection.awaited.answer(ack);
       } else if (ack.id === connection.unansweredId) {
         connection.unansweredId = null;

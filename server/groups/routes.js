@@ -2,7 +2,7 @@ import { z } from "zod";
 import { groupInput } from "../../core/players.js";
 import { ApiError, found } from "../errors/index.js";
 import { pageOf, pageQuery, toPage } from "../http/paging.js";
-import { presentPlayer } from "../players/present.js";
+import { presentPlayers } from "../players/present.js";
 import { lockOwner } from "../players/queries.js";
 import { groupRecord } from "../players/records.js";
 import { setMembers } from "./members.js";
@@ -15,7 +15,7 @@ export function addGroupRoutes(server) {
   const access = "screens";
 
   async function presenterFor(rows) {
-    const previews = (await groups.listPreviews(db, rows)).map((row) => presentPlayer(row, server));
+    const previews = await presentPlayers(server, await groups.listPreviews(db, rows));
     return ({ ordinal, ...group }) => ({
       ...group,
       previews: previews.filter((player) => player.groupId === group.id),

@@ -1,16 +1,13 @@
 import { foldText } from "../../core/searchText.js";
 import { largestCityIn } from "../cities/cities.js";
+import { arrayAt } from "./bulkSql.js";
 
-/** A stored player, selected from `PLAYERS`. `presentPlayer` turns it into the API's Player. */
+/** A stored player, selected from `PLAYERS`. `presentPlayers` turns it into the API's Player. */
 export const PLAYER_COLUMNS = `
   p.id, p.ordinal, p.owner_id, p.group_id, p.name, p.fit, p.rotation, p.sound, p.label, p.city_id,
   p.created_at, d.model, d.os_type, d.os_version, to_json(d.capabilities) AS capabilities, d.tz,
-  d.status, d.last_seen,
-  (SELECT json_build_object('id', a.id, 'type', a.type, 'title', a.title, 'artistName', r.name,
-      'sourceLang', a.source_lang, 'durationMs', a.duration_ms, 'mediaKey', a.media_key,
-      'inputs', a.inputs, 'width', a.width, 'height', a.height, 'placeholder', a.placeholder)
-    FROM artworks a JOIN artists r ON r.id = a.artist_id
-    WHERE a.id = d.now_playing AND a.review_status = 'live') AS work`;
+  d.status, d.last_seen, d.now_playing`;
+
 export const PLAYERS = "players p JOIN devices d ON d.id = p.device_id";
 
 /** The account's player, or null, also when it is another account's. */
@@ -20,6 +17,16 @@ export const findPlayer = (db, ownerId, id) =>
        (SELECT name FROM screen_groups WHERE id = p.group_id) AS group_name
      FROM ${PLAYERS} WHERE p.id = $1 AND p.owner_id = $2`,
     [id, ownerId],
+  );
+
+/** Returns the live works among `ids`, with the fields of a Player's `nowPlayingArtwork`. */
+export const findPlayingArtworks = (db, ids) =>
+  db.rows(
+    `SELECT a.id, a.type, a.title, r.name AS artist_name, a.source_lang, a.duration_ms, a.media_key,
+       a.inputs, a.width, a.height, a.placeholder
+     FROM artworks a JOIN artists r ON r.id = a.artist_id
+     WHERE a.id = ANY(${arrayAt(1, "uuid")}) AND a.review_status = 'live'`,
+    [ids],
   );
 
 const listSql = (filters) => `

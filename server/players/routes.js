@@ -5,7 +5,7 @@ import { requireAdminToken } from "../deviceAdmin/guard.js";
 import { ApiError, found } from "../errors/index.js";
 import { announceScreens } from "../events/bus.js";
 import { MAX_PAGE_SIZE, pageOf, pageQuery, toPage } from "../http/paging.js";
-import { describePlayer, presentPlayer } from "./present.js";
+import { describePlayer, presentPlayers } from "./present.js";
 import {
   deletePlayer,
   findPlayer,
@@ -57,12 +57,8 @@ export function addPlayerRoutes(server) {
         after: cursor,
         limit: limit + 1,
       });
-      return toPage(
-        rows,
-        limit,
-        (row) => row.ordinal,
-        (row) => presentPlayer(row, server),
-      );
+      const page = toPage(rows, limit, (row) => row.ordinal);
+      return { ...page, items: await presentPlayers(server, page.items) };
     },
   );
 
