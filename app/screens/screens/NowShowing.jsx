@@ -10,7 +10,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useInSight } from "../../hooks/useInSight";
 import { useNow } from "../../hooks/useNow";
 import { order } from "./orders";
-import { dotted, isOnline, statusLine, statusTone } from "./playerStatus";
+import { dotted, getStatusLine, isOnline, statusTone } from "./playerStatus";
 import styles from "./ScreenDetail.styles";
 import StatusLine from "./StatusLine";
 import WallMirror from "./WallMirror";
@@ -43,7 +43,7 @@ export default function NowShowing({ player, remote, named }) {
   useAnnouncement(status);
 
   function line() {
-    if (!isOnline(player)) return statusLine(player, { t, format, now }).text;
+    if (!isOnline(player)) return getStatusLine(player, { t, format, now }).text;
     if (remote.sendingContent) return t("screens.sending");
     if (!playlistId || isNotPlaying) return status;
     const playlist = state.playlists[playlistId].name;

@@ -3,7 +3,8 @@ import ArtworkPicture from "../../components/ArtworkPicture";
 import Row from "../../components/Row";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
-import { isOnline, statusLine } from "./playerStatus";
+import { useOnline } from "../../hooks/useOnline";
+import { getStatusLine, isOnline } from "./playerStatus";
 import StatusLine from "./StatusLine";
 
 export function PlayerPicture({ player, style }) {
@@ -22,9 +23,10 @@ export default function PlayerRow({ player, ...row }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const isPhoneOnline = useOnline();
   return (
     <Row leading={<PlayerPicture player={player} />} title={player.name} {...row}>
-      <StatusLine {...statusLine(player, { t, format, now })} />
+      <StatusLine {...getStatusLine(player, { t, format, now, isPhoneOnline })} />
     </Row>
   );
 }

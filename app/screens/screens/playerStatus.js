@@ -10,7 +10,7 @@ export function statusTone({ status }) {
 }
 
 /** A screen's StatusLine: its status, what it shows, and when it was last seen. */
-export function statusLine(player, { t, format, now }) {
+export function getStatusLine(player, { t, format, now, isPhoneOnline }) {
   const tone = statusTone(player);
   const status = t(`screens.status.${player.status}`);
   if (!isOnline(player)) {
@@ -22,6 +22,7 @@ export function statusLine(player, { t, format, now }) {
 
   const title = player.nowPlayingArtwork?.title;
   const text = player.status === "playing" && title ? title : dotted(status, title);
-  // A connected screen reports every few seconds.
-  return { tone, text, aside: t("common.justNow") };
+  // While the phone is online, the server pushes any disconnection, so `lastSeen` is the present.
+  const aside = isPhoneOnline ? t("common.justNow") : format.ago(player.lastSeen, now);
+  return { tone, text, aside };
 }
