@@ -8,6 +8,8 @@ import { appUrl } from "./browser/harness/appBundle.js";
 const ROOT = join(import.meta.dirname, "..");
 const FOLDERS = ["core", "locales", "server", "display", "os", "dev", "test"];
 const WORKERS = Math.min(4, availableParallelism());
+// Browser tests spend much of their time waiting for playback, so three fit on two cores.
+const BROWSER_WORKERS = Math.max(3, WORKERS);
 
 // Node 20's runner takes no globs, and would run every helper under test/ as a test.
 const files = FOLDERS.flatMap((folder) =>
@@ -27,9 +29,16 @@ async function run(args, env) {
   if (code !== 0) process.exitCode = 1;
 }
 
-const nodeTests = (list, env) =>
-  run(["--test", "--test-reporter=spec", `--test-concurrency=${WORKERS}`, ...list], env);
+function runNodeTests(testFiles, concurrency, env) {
+  return run(
+    ["--test", "--test-reporter=spec", `--test-concurrency=${concurrency}`, ...testFiles],
+    env,
+  );
+}
 
-await nodeTests(files.filter((file) => !needsApp(file)));
+await runNodeTests(
+  files.filter((file) => !needsApp(file)),
+  WORKERS,
+);
 await run(["node_modules/jest/bin/jest.js", `--maxWorkers=${WORKERS}`]);
-await nodeTests(files.filter(needsApp), { ORIEL_APP_URL: await appUrl() });
+await runNodeTests(files.filter(needsApp), BROWSER_WORKERS, { ORIEL_APP_URL: await appUrl() });
