@@ -4,7 +4,7 @@ import { entry, MONDAY, pairedState } from "../test/screens/states.js";
 import { DAY, HOUR, MINUTE, SECOND } from "./clock.js";
 import { stateAfter } from "./commands.js";
 import { BLANK_STATE, canResumeSchedule, nextScheduleChange, programmeAt } from "./programme.js";
-import { carriedOver } from "./programmeAnchors.js";
+import { carriedOver, copyGroupAnchor } from "./programmeAnchors.js";
 
 const at = (hours) => MONDAY + hours * HOUR;
 const send = (state, payload, now) => stateAfter(state, { kind: "setContent", payload }, now);
@@ -131,4 +131,11 @@ test("a playlist edit keeps a member in sync while its own schedule overrides th
     return programmeAt(carriedOver(state, edited, at(12.5)), at(15));
   }
   assert.deepEqual(getProgrammeAfterEdit(week), getProgrammeAfterEdit(groupOnly));
+});
+
+test("a screen that joins during its own schedule is in sync when the group's resumes", () => {
+  const scheduleAnchors = [{ playlistId: "day", start: at(8), anchor: at(8) + 17 * SECOND }];
+  const member = { ...week, schedules: [week.schedules[0]], scheduleAnchors };
+  const joined = copyGroupAnchor(week, [member], at(12.5));
+  assert.deepEqual(programmeAt(joined, at(15)), programmeAt(member, at(15)));
 });

@@ -52,6 +52,17 @@ export function inStepWith(state, leader, now) {
   };
 }
 
+/** Copies the group schedule's anchor from `members`, even if no screen shows that schedule now. */
+export function copyGroupAnchor(state, members, now) {
+  const getGroupCue = (screenState) => scheduledCue(omitPlayerSchedules(screenState), now);
+  const groupCue = members.map(getGroupCue).find(Boolean);
+  if (!groupCue || !getGroupCue(state)) return state;
+  return {
+    ...state,
+    scheduleAnchors: setScheduleAnchor(state, groupCue.playlistId, groupCue.anchor, now),
+  };
+}
+
 /** Whether a member that is given this command by itself joins the rest of its group. */
 export const joinsGroup = ({ kind, payload }) =>
   kind === "play" || (kind === "setContent" && !payload.resumeSchedule);

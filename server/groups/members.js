@@ -1,4 +1,4 @@
-import { inStepWith, leadersAmong } from "../../core/programmeAnchors.js";
+import { copyGroupAnchor, inStepWith, leadersAmong } from "../../core/programmeAnchors.js";
 import { ApiError, found } from "../errors/index.js";
 import { announceScreens } from "../events/bus.js";
 import { keepingPlace, loadScreensAt, storePlaybacks } from "../players/keepingPlace.js";
@@ -21,9 +21,14 @@ async function bringInStep(tx, groupId, newcomers, now) {
   const members = await loadScreensAt(tx, { groupId }, now);
   const joined = members.filter(({ playerId }) => newcomers.has(playerId));
   const stayed = members.filter(({ playerId }) => !newcomers.has(playerId));
-  const [elder, fellow] = [stayed, joined].map((some) => leadersAmong(distinctStates(some), now));
-  const aligned = perSetup(({ state }) => inStepWith(state, elder(state) ?? fellow(state), now));
-  await storePlaybacks(tx, joined, ({ setup }) => aligned(setup));
+  const existingStates = distinctStates(stayed);
+  const findExistingLeader = leadersAmong(existingStates, now);
+  const findJoinedLeader = leadersAmong(distinctStates(joined), now);
+  const alignState = perSetup(({ state }) => {
+    const leader = findExistingLeader(state) ?? findJoinedLeader(state);
+    return inStepWith(copyGroupAnchor(state, existingStates, now), leader, now);
+  });
+  await storePlaybacks(tx, joined, ({ setup }) => alignState(setup));
 }
 
 /** Makes exactly these screens the group's, taking them out of any other group. */
