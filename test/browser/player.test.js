@@ -131,3 +131,12 @@ test("a playlist resumes at the same work after a lost connection", async () => 
   await phone.airplaneMode(false);
   await phone.see("Second");
 });
+
+test("the player shows Play after the system pauses the video", async () => {
+  const work = await server.make.artwork(clip("red"));
+  const phone = await phoneOf(account, { path: `/play?artworkId=${work.id}` });
+  await playsPast(phone.page, 0.2);
+
+  await fullScreenVideo(phone).evaluate((video) => video.pause());
+  await phone.button("Play").waitFor();
+});
