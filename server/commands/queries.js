@@ -9,15 +9,13 @@ const COLUMNS = "c.id, c.player_id, c.kind, c.payload, c.state, c.error, c.creat
 const insertSql = (targets) => `
   INSERT INTO commands (batch_id, audience, kind, payload, created_at, player_id, group_id,
     device_id, node_id, error, state)
-  SELECT $1, $2, $3, $4::jsonb, $5, p.id, p.group_id, d.id, d.node_id, refusal,
+  SELECT $1, $2, $3, $4, $5, p.id, p.group_id, d.id, d.node_id, refusal,
     CASE WHEN refusal IS NOT NULL THEN 'failed'
       WHEN d.node_id = $6 AND d.id <> ALL($7) THEN 'sent' ELSE 'queued' END
   FROM players p JOIN devices d ON d.id = p.device_id, LATERAL (
     SELECT CASE WHEN $8::text IS NOT NULL AND $8 <> ALL(d.capabilities) THEN 'capability_missing'
       WHEN d.node_id IS NULL THEN 'player_offline' END AS refusal) checked
   WHERE p.owner_id = $9 AND ${targets}
-    AND ($4::jsonb ->> 'playlistId' IS NULL OR EXISTS (
-      SELECT FROM playlists WHERE id = ($4 ->> 'playlistId')::uuid AND owner_id = $9))
   RETURNING id, player_id, device_id, node_id = $6 AS here, state, error AS refusal`;
 
 const INSERTS = {
@@ -26,10 +24,7 @@ const INSERTS = {
   retry: insertSql("p.group_id = $10 AND p.id = ANY($11)"),
 };
 
-/**
- * Stores one command for each of the account's screens that the order names. Stores none if
- * `payload.playlistId` is not the account's; checking that here saves a round trip.
- */
+/** Stores one command for each of the account's screens that the order names. */
 export function insertCommands(db, order, { nodeId, busyDeviceIds }) {
   const { batchId, audience, kind, payload, createdAt, ownerId } = order;
   const targets = [order.playerId ?? order.groupId, order.playerIds].filter(Boolean);

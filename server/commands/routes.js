@@ -13,7 +13,9 @@ export function addCommandRoutes(server, dispatch) {
   const { db, clock, route } = server;
   const access = "screens";
 
-  async function checkArtworkAccess(account, artworkId) {
+  async function checkContent(account, { artworkId, playlistId }) {
+    if (playlistId) found(await ownsPlaylists(db, account.id, [playlistId]));
+    if (!artworkId) return;
     const work = found(await findWork(db, artworkId));
     found(isVisibleTo(account, work));
     const licensed = isLicensed(account, work);
@@ -21,7 +23,7 @@ export function addCommandRoutes(server, dispatch) {
   }
 
   async function give(account, { kind, payload }, target) {
-    if (payload?.artworkId) await checkArtworkAccess(account, payload.artworkId);
+    await checkContent(account, payload ?? {});
     return dispatch({ ownerId: account.id, kind, payload: payload ?? {}, ...target });
   }
 
@@ -77,11 +79,7 @@ export function addCommandRoutes(server, dispatch) {
       found(await ownsGroup(db, account.id, groupId));
       const { playerIds } = body;
       const target = { audience: playerIds ? "retry" : "group", groupId, playerIds };
-      const { order, commands } = await give(account, body, target);
-      const { playlistId } = order.payload;
-      // No commands means either an empty group (200) or another account's playlist (404).
-      if (commands.length === 0 && playlistId)
-        found(await ownsPlaylists(db, account.id, [playlistId]));
+      const { order } = await give(account, body, target);
       return describeBatch(order.batchId);
     },
   );
