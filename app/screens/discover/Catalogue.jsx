@@ -3,7 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, useWindowDimensions } from "react-native";
-import { pieceById } from "../../../core/pieces/catalogue.js";
+import { knowsPiece } from "../../../core/pieces/catalogue.js";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import Notice from "../../components/Notice";
@@ -53,7 +53,7 @@ export default function Catalogue({ type, search, onShowEverything }) {
   }, [type, search]);
 
   const featuring = !search && type !== "video";
-  const canAnimate = (piece) => onPhone(piece) && Boolean(pieceById(piece.mediaKey));
+  const canAnimate = (piece) => onPhone(piece) && knowsPiece(piece.mediaKey);
   const featured = featuring ? (pieces.data?.find(canAnimate) ?? pieces.data?.[0]) : undefined;
   // The grid waits for the piece above it, so that nothing jumps under a finger.
   const settled = catalogue.data && !(featuring && pieces.isLoading);
