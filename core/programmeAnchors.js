@@ -55,8 +55,11 @@ export function inStepWith(state, leader, now) {
 /** Copies the group schedule's anchor from `members`, even if no screen shows that schedule now. */
 export function copyGroupAnchor(state, members, now) {
   const getGroupCue = (screenState) => scheduledCue(omitPlayerSchedules(screenState), now);
-  const groupCue = members.map(getGroupCue).find(Boolean);
-  if (!groupCue || !getGroupCue(state)) return state;
+  if (!getGroupCue(state)) return state;
+  const scheduledMember = members.find(getGroupCue);
+  if (!scheduledMember) return state;
+
+  const groupCue = getGroupCue(scheduledMember);
   return {
     ...state,
     scheduleAnchors: setScheduleAnchor(state, groupCue.playlistId, groupCue.anchor, now),

@@ -27,9 +27,10 @@ export default function Screens({ navigation }) {
   const groups = useGroups();
   const { data: groupEntries = [] } = useSchedules({ targetType: "group" });
   const { data: playlists = [] } = usePlaylists();
-  const playableEntries = groupEntries.filter((entry) =>
-    playlists.some((playlist) => playlist.id === entry.playlistId && playlist.playableCount > 0),
+  const playableIds = new Set(
+    playlists.filter(({ playableCount }) => playableCount > 0).map(({ id }) => id),
   );
+  const playableEntries = groupEntries.filter(({ playlistId }) => playableIds.has(playlistId));
   const scrollProps = useScrollProps({ onRefresh: () => refreshScreens(client) });
   const pair = () => navigation.navigate("Pair");
 
